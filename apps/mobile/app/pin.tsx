@@ -1,0 +1,1 @@
+export { NewPinScreen as default } from '../src/components/settings/NewPinScreen';

@@ -1,0 +1,1 @@
+export { IdScanScreen as default } from '../src/components/scanner/ScanScreens';

@@ -1,0 +1,57 @@
+import type { Files } from '@tuckbox/core/ports';
+import type * as DocumentPicker from 'expo-document-picker';
+import type * as FileSystem from 'expo-file-system';
+import type * as Sharing from 'expo-sharing';
+
+const SHARED_FOLDER = 'Backups';
+/** The libraries' own cache folders. iOS's image picker may also write straight into the cache. */
+const COPIES =
+  /^(Camera|ImagePicker|ImageManipulator|DocumentPicker)$|\.(jpe?g|png|hei[cf]|avif|webp|gif|tiff?|bmp|dng)$/i;
+
+export function phoneFiles(
+  { File, FileMode, Paths }: typeof FileSystem,
+  picker: typeof DocumentPicker,
+  sharing: typeof Sharing,
+): Files {
+  function sweep(matches: (name: string) => boolean): void {
+    for (const entry of Paths.cache.list()) if (matches(entry.name)) entry.delete();
+  }
+
+  return {
+    create(name) {
+      const file = new File(Paths.cache, SHARED_FOLDER, name);
+      file.create({ intermediates: true, overwrite: true });
+      return {
+        write: (bytes) => file.write(bytes, { append: true }),
+        share: () =>
+          sharing.shareAsync(file.uri, {
+            mimeType: 'application/octet-stream',
+            UTI: 'public.data',
+          }),
+        discard: () => file.delete(),
+      };
+    },
+    async pick() {
+      // No system knows a type for .vaultbak.
+      const { assets } = await picker.getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+      const [asset] = assets ?? [];
+      if (!asset) return null;
+      const file = new File(asset.uri);
+      return {
+        name: asset.name,
+        size: file.size,
+        async read(offset, length) {
+          const handle = file.open(FileMode.ReadOnly);
+          try {
+            handle.offset = offset;
+            return handle.readBytes(length);
+          } finally {
+            handle.close();
+          }
+        },
+      };
+    },
+    sweepCopies: () => sweep((name) => COPIES.test(name)),
+    sweepShared: () => sweep((name) => name === SHARED_FOLDER),
+  };
+}
