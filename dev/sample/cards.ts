@@ -13,7 +13,7 @@ export function sampleCards(today: Day): Card[] {
   return [
     {
       name: 'Fernhill Grocers',
-      memberNumber: '2 994173 058626',
+      memberNumber: '2 994173 058624',
       color: COLOR.green,
       favorite: true,
       balanceNote: '1,240 points',
@@ -97,7 +97,7 @@ export function sampleCards(today: Day): Card[] {
     {
       name: 'Timber & Tack',
       category: 'store',
-      memberNumber: '0 47192 83650 2',
+      memberNumber: '0 47192 83650 5',
       color: COLOR.sand,
     },
   ];

@@ -2,15 +2,17 @@ import { settle } from '@tuckbox/core/faults';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
+import { hideToast } from '../feedback/notify';
 import { useWallet, useWalletState } from '../lock/useWallet';
 
-/** Full brightness and no sleep, for as long as the screen is the one in front. */
+/** Full brightness, no sleep and nothing over the code, for as long as the screen is the one in front. */
 export function useTillLight(): void {
   const { screen } = useWallet().device;
   const focused = useIsFocused();
   const present = useWalletState((state) => state.present);
   useEffect(() => {
     if (!focused || !present) return undefined;
+    hideToast();
     const allowSleep = screen.keepAwake();
     void settle(() => screen.brighten());
     return () => {

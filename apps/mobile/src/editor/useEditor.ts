@@ -10,7 +10,7 @@ import type { Vault } from '@tuckbox/core/storage/vault';
 import { useEffect, useState } from 'react';
 import { type Resolver, useForm, type UseFormReturn } from 'react-hook-form';
 
-import { saveEdit } from '../items/actions';
+import { saveEdit, shelveEdit } from '../items/actions';
 import type { Session } from '../session/session';
 import { useSession } from '../session/useSession';
 import { nextCardColor } from '../theme/cardColors';
@@ -80,9 +80,9 @@ export function useEditor(subject: Subject): Editor {
     const unsubscribe = subscribe({ formState: { values: true }, callback: share });
     return () => {
       unsubscribe();
-      store.setState({ unsaved: null });
+      void shelveEdit(session);
     };
-  }, [subscribe, getValues, store, itemId, draft, baseline, guarded]);
+  }, [subscribe, getValues, session, store, itemId, draft, baseline, guarded]);
 
   const save = (values: ItemForm): Promise<Result> =>
     saveEdit(session, readItem(values, itemId, stored, device.clock.now()), readPhotos(values));

@@ -10,6 +10,10 @@ export function notify(text: string): void {
   Toast.show({ type: 'success', text1: text, visibilityTime: 2000 });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** Shows the failure, if there is one that the owner did not ask for. Returns whether it succeeded. */
 export function reported<T>(result: Result<T>): result is Extract<Result<T>, { ok: true }> {
   if (!result.ok && result.fault !== 'cancelled') {

@@ -2,7 +2,7 @@
 import { type Result, settle } from '@tuckbox/core/faults';
 import type { Item, Photo } from '@tuckbox/core/items/item';
 import { withSummary } from '@tuckbox/core/items/summary';
-import { dropDraft } from '@tuckbox/core/storage/drafts';
+import { dropDraft, keepDraft } from '@tuckbox/core/storage/drafts';
 import { amendItem, deleteItem, saveItem } from '@tuckbox/core/storage/items';
 
 import type { Session, SessionState } from '../session/session';
@@ -47,6 +47,15 @@ export function remove({ vault, store, run }: Session, itemId: string): Promise<
       entries: state.entries.filter(({ id }) => id !== itemId),
     }));
   });
+}
+
+/** Keeps the Editor's changes as a draft, when it closes with neither a save nor a discard. */
+export async function shelveEdit({ vault, store, run }: Session): Promise<void> {
+  const { unsaved } = store.getState();
+  store.setState({ unsaved: null });
+  if (unsaved && (await run(() => keepDraft(vault, unsaved))).ok) {
+    store.setState(({ draftIds }) => ({ draftIds: [...new Set([unsaved.itemId, ...draftIds])] }));
+  }
 }
 
 export function discardDraft({ vault, store, run }: Session, itemId: string): Promise<Result> {

@@ -13,6 +13,8 @@ export interface Drawing extends Size {
   readonly transform: string;
   readonly modulePixels: number;
   readonly sideways: boolean;
+  /** The unused part of the stage below the quiet zone, where a caption may move up to. */
+  readonly spareBelow: number;
 }
 
 const SHARE_OF_STAGE: Record<BarcodeView['size'], number> = { large: 1, medium: 0.75, small: 0.5 };
@@ -49,5 +51,8 @@ export function layOut(pattern: Pattern, stage: Stage, view: BarcodeView): Drawi
   const matrix = sideways
     ? [0, modulePixels, -rowPixels, 0, margin(width, thickness) + thickness, margin(height, length)]
     : [modulePixels, 0, 0, rowPixels, margin(width, length), margin(height, thickness)];
-  return { width, height, path, transform: `matrix(${matrix.join(' ')})`, modulePixels, sideways };
+  const transform = `matrix(${matrix.join(' ')})`;
+  const clearance = bars && !sideways ? 0 : quietZone * modulePixels;
+  const spareBelow = margin(height, sideways ? length : thickness) - clearance;
+  return { width, height, path, transform, modulePixels, sideways, spareBelow };
 }

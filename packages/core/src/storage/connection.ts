@@ -68,7 +68,7 @@ interface Target {
 export async function connect(
   databases: Databases,
   { file, key, create = false }: Target,
-  migrations: readonly string[] = MIGRATIONS,
+  migrations = MIGRATIONS,
 ): Promise<Connection> {
   if (!create && !(await failingAs('storage', () => databases.list())).includes(file)) {
     throw new Fault('vault-missing');

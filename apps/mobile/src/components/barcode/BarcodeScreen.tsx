@@ -3,7 +3,7 @@ import { FORMATS } from '@tuckbox/core/barcodes/formats';
 import { guessValue } from '@tuckbox/core/barcodes/guess';
 import { layOut } from '@tuckbox/core/barcodes/layout';
 import type { Refusal } from '@tuckbox/core/barcodes/recipes';
-import { type Barcode, BARCODE_SIZES, type BarcodeView, type Item } from '@tuckbox/core/items/item';
+import { type Barcode, type BarcodeView, type Item } from '@tuckbox/core/items/item';
 import { loadItem } from '@tuckbox/core/storage/items';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -19,6 +19,7 @@ import { useGo } from '../../session/useGo';
 import { useLoaded } from '../../session/useLoaded';
 import { useSession } from '../../session/useSession';
 import { Theme } from '../../theme/Theme';
+import { useShortScreen } from '../../theme/useShortScreen';
 import { Button } from '../kit/Button';
 import { Message } from '../kit/Message';
 import { Spinner } from '../kit/Progress';
@@ -28,6 +29,7 @@ import { Txt } from '../kit/Txt';
 import { GoHome } from '../shell/GoHome';
 import { LoadedView } from '../shell/LoadedView';
 import { Bars } from './Bars';
+import { ViewControls } from './ViewControls';
 
 /** Nobody types more than this at a till, so a longer value gives its room to the code. */
 const TYPEABLE_LENGTH = 48;
@@ -97,6 +99,7 @@ function Display({ item, barcode }: Props): ReactNode {
   const [stage, setStage] = useState(NO_SIZE);
   // Held here as well as stored, so that the code turns even when the disk is full.
   const [view, setView] = useState<BarcodeView>({ turn: barcode.turn, size: barcode.size });
+  const short = useShortScreen();
   useTillLight();
 
   const drawing =
@@ -116,31 +119,27 @@ function Display({ item, barcode }: Props): ReactNode {
     })).then(reported);
   }
 
-  const smaller = BARCODE_SIZES[BARCODE_SIZES.indexOf(view.size) + 1];
   const controls = (
-    <View className="flex-row gap-2">
-      <Button
-        grow
-        look="bordered"
-        icon="turn"
-        label={t('barcode.turn')}
-        onPress={() => change({ ...view, turn: drawing?.sideways ? 'upright' : 'sideways' })}
-      />
-      <Button
-        grow
-        look="bordered"
-        icon={smaller ? 'shrink' : 'enlarge'}
-        label={t(smaller ? 'barcode.shrink' : 'barcode.enlarge')}
-        onPress={() => change({ ...view, size: smaller ?? 'large' })}
-      />
-    </View>
+    <ViewControls
+      view={view}
+      sideways={drawing?.sideways ?? false}
+      compact={short}
+      onChange={change}
+    />
   );
   return (
-    <Screen fixed title={item.name} onBack={go.back} footer={controls}>
+    <Screen
+      fixed
+      title={item.name}
+      onBack={go.back}
+      actions={short && controls}
+      footer={!short && controls}>
       <Stage className="flex-1" onSize={setStage}>
         {drawing ? <Bars drawing={drawing} format={barcode.format} /> : <Spinner />}
       </Stage>
-      <Numbers item={item} barcode={barcode} lines={4} />
+      <View style={{ top: -(drawing?.spareBelow ?? 0) / PixelRatio.get() }}>
+        <Numbers item={item} barcode={barcode} lines={4} />
+      </View>
     </Screen>
   );
 }

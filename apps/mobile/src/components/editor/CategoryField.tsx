@@ -25,15 +25,18 @@ export function CategoryField({ mayLeavePayment }: Props): ReactNode {
       <View className="gap-6">
         {KINDS.map((kind) => (
           <Group key={kind} title={t(`kinds.${kind}`)}>
-            {CATEGORIES.filter((category) => kindOf(category) === kind).map((category) => (
-              <ChoiceRow
-                key={category}
-                icon={category}
-                title={t(`categories.${category}`)}
-                checked={category === value}
-                onPress={() => pick(category)}
-              />
-            ))}
+            <View className="-m-1 flex-row flex-wrap">
+              {CATEGORIES.filter((category) => kindOf(category) === kind).map((category) => (
+                <View key={category} className="min-w-[50%] grow p-1">
+                  <ChoiceRow
+                    icon={category}
+                    title={t(`categories.${category}`)}
+                    checked={category === value}
+                    onPress={() => pick(category)}
+                  />
+                </View>
+              ))}
+            </View>
           </Group>
         ))}
       </View>

@@ -60,7 +60,8 @@ function Editor({ subject }: { readonly subject: Subject }): ReactNode {
     <Screen
       title={t(stored ? 'editor.editTitle' : 'editor.newTitle')}
       onBack={go.back}
-      footer={footer}>
+      footer={footer}
+      ruled>
       <FormProvider {...form}>
         <EditorFields stored={stored} secrets={guarded ? secrets : NOTHING_TO_HIDE} />
       </FormProvider>

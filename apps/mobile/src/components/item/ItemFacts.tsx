@@ -1,3 +1,4 @@
+import { FORMATS } from '@tuckbox/core/barcodes/formats';
 import { countryName } from '@tuckbox/core/items/countries';
 import type { Details, Item } from '@tuckbox/core/items/item';
 import { printedCardExpiry } from '@tuckbox/core/items/payment';
@@ -60,7 +61,7 @@ export function ItemFacts({
 }): ReactNode {
   const { t } = useTranslation();
   const reminderLine = useReminderLine();
-  const { expiry } = item;
+  const { expiry, barcode } = item;
   return (
     <>
       <DetailFacts details={item.details} masked={masked} />
@@ -76,6 +77,7 @@ export function ItemFacts({
           </View>
         </View>
       )}
+      <Fact label={t('fields.barcodeFormat')} value={barcode && FORMATS[barcode.format].label} />
       <Fact label={t('fields.notes')} value={item.notes} />
     </>
   );

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { boxDrawing, DRAWING_SIZE, OUTLINE } from '../../theme/boxDrawing';
 import { usePalette } from '../../theme/Theme';
+import { useShortScreen } from '../../theme/useShortScreen';
 
 export function BoxArt({ size = DRAWING_SIZE }: { readonly size?: number }): ReactNode {
   const { ink } = usePalette();
-  // On a short phone the words and buttons matter more.
-  const side = useWindowDimensions().height < 700 ? size * 0.6 : size;
+  const side = useShortScreen() ? size * 0.6 : size;
   return (
     <Svg width={side} height={side} viewBox={`0 0 ${DRAWING_SIZE} ${DRAWING_SIZE}`} aria-hidden>
       {boxDrawing(ink).map(({ outlined, ...stroke }, index) => (

@@ -20,7 +20,7 @@ function Body({ icon, title, detail, danger }: Content): ReactNode {
   return (
     <>
       {icon && <Icon name={icon} tone={tone} />}
-      <View className="flex-1 gap-0.5">
+      <View className="shrink grow gap-0.5">
         <Txt type="input" tone={tone}>
           {title}
         </Txt>

@@ -14,6 +14,8 @@ interface Props {
   readonly actions?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   readonly footer?: ReactNode;
+  /** A line above the footer, for content that runs on under it. */
+  readonly ruled?: boolean;
   /** The children fill the screen and do their own scrolling. */
   readonly fixed?: boolean;
   /** The tab bar is below, and takes care of the bottom inset. */
@@ -40,7 +42,7 @@ function Header({ title, onBack, actions, tab }: Props): ReactNode {
   );
 }
 
-export function Screen({ footer, fixed, roomy, children, ...header }: Props): ReactNode {
+export function Screen({ footer, ruled, fixed, roomy, children, ...header }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const gutter = roomy ? 'px-6' : 'px-4';
   return (
@@ -55,7 +57,11 @@ export function Screen({ footer, fixed, roomy, children, ...header }: Props): Re
         ) : (
           <Scroller className={`gap-6 pb-4 pt-2 ${gutter}`}>{children}</Scroller>
         )}
-        {footer ? <View className={`gap-2 pb-4 pt-3 ${gutter}`}>{footer}</View> : null}
+        {footer ? (
+          <View className={`gap-2 pb-4 pt-3 ${gutter} ${ruled ? 'border-t border-rule' : ''}`}>
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,8 +1,9 @@
 import { PIN_LENGTH } from '@tuckbox/core/keys/wrapping';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useShortScreen } from '../../theme/useShortScreen';
 import type { Glyph } from '../kit/glyphs';
 import { Icon } from '../kit/Icon';
 import { Spoken } from '../kit/Spoken';
@@ -24,7 +25,7 @@ interface KeyProps {
 }
 
 function Key({ label, icon, onPress, disabled }: KeyProps): ReactNode {
-  const height = useWindowDimensions().height < 700 ? 'min-h-[52px]' : 'min-h-[68px]';
+  const height = useShortScreen() ? 'min-h-[52px]' : 'min-h-[68px]';
   const face = icon ? '' : 'border border-rule bg-sheet';
   return (
     <Tap

@@ -9,10 +9,13 @@ import { Spoken } from '../kit/Spoken';
 /** Clear of the tab bar and of a footer button. */
 const LIFT = 92;
 
+/** Taps pass through it, as it may lie over the PIN pad. */
 function renderToast({ isVisible, type, text1 = '' }: ToastConfigParams<unknown>): ReactNode {
   if (!isVisible) return null;
   return (
-    <View className="mx-4 flex-row items-center gap-2 rounded-row bg-ink px-4 py-3">
+    <View
+      className="mx-4 flex-row items-center gap-2 rounded-row bg-ink px-4 py-3"
+      style={{ pointerEvents: 'none' }}>
       <Icon name={type === 'error' ? 'warning' : 'check'} size={18} tone="paper" />
       <Spoken tone="paper" className="shrink">
         {text1}
