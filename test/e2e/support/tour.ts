@@ -77,7 +77,7 @@ export const TOURS = {
     await app.tap('Add');
     await at('add');
     await app.tap('Enter manually');
-    await app.fill({ Name: 'Fernhill Grocers', 'Member number': '2 994173 058626' });
+    await app.fill({ Name: 'Fernhill Grocers', 'Member number': '2 994173 058624' });
     await at('editor');
     await app.tap(/^Category/);
     await at('categories');
@@ -181,7 +181,7 @@ export const TOURS = {
         barcodeValue: 'GC-6532-6948-4690-3072-2524',
         barcodeFormat: 'code128',
         expiresOn: '2020-01-31',
-        notes: LONG.repeat(3),
+        notes: `${LONG}. `.repeat(3),
       },
       { name: 'W'.repeat(60), barcodeValue: '2001234567890', barcodeFormat: 'ean13' },
       { name: '東京さくら百貨店ポイントカード', category: 'pass', memberNumber: '1' },
