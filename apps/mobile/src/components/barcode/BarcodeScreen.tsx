@@ -92,7 +92,6 @@ function CannotDraw({ item, barcode, refusal }: Props & { readonly refusal: Refu
 }
 
 function Display({ item, barcode }: Props): ReactNode {
-  const { t } = useTranslation();
   const session = useSession();
   const go = useGo();
   const encoded = useEncoded(barcode, false);
