@@ -56,9 +56,9 @@ test.each([100, 201])('%i items cross record boundaries whole', async (length) =
   expect(must(await imported(await vaultWith(), await exported(from))).added).toBe(length);
 });
 
-test('a passphrase opens the file however its accents were typed', async () => {
+test('a passphrase opens the file however it was typed or pasted', async () => {
   const file = await exported(await vaultWith(), { passphrase: 'crème brûlée'.normalize('NFC') });
-  const passphrase = 'crème brûlée'.normalize('NFD');
+  const passphrase = ' crème brûlée\n'.normalize('NFD');
   expect(await imported(await vaultWith(), file, { passphrase })).toMatchObject({ ok: true });
 });
 

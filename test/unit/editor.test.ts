@@ -60,6 +60,7 @@ describe('the barcode', () => {
     [{ memberNumber: '0 12345 67890 5' }, 'upc_a', '012345678905'],
     [{ memberNumber: ' ab-0042 77 ' }, 'code128', 'ab-004277'],
     [{ barcodeValue: 'https://a.example/1\n' }, 'qr', 'https://a.example/1'],
+    [{ barcodeValue: '6340 0400 1234 5678' }, 'code128', '6340040012345678'],
     [{ barcodeValue: '005-3379' }, 'code128', '005-3379'],
     [{ barcodeValue: '00-5337', barcodeFormat: 'itf' }, 'itf', '005337'],
     [codeFields({ value: ' 12 ', format: 'code128', gs1: false }), 'code128', ' 12 '],
@@ -73,6 +74,15 @@ describe('the barcode', () => {
     expect(corrected({}).value).toBe('2');
     expect(corrected({ barcodeValue: '9' }).value).toBe('9');
     expect(corrected({ barcodeValue: '' })).toBeNull();
+  });
+
+  test.each([
+    [{ memberNumber: '' }, '2001234567893'],
+    [{ category: 'id' }, '2001234567893'],
+    [{ memberNumber: '2001234567890' }, '2001234567890'],
+  ])('is still a stored EAN-13 after the change %j', (change, value) => {
+    const form = formOf(itemWith({ memberNumber: '2001234567893' }), []);
+    expect(readCode({ ...form, ...change })).toMatchObject({ format: 'ean13', value });
   });
 });
 
@@ -111,6 +121,7 @@ test('a form without problems always saves, and saving it again untouched change
 test.each([
   ['uk', 'GBR'],
   ['usa', 'USA'],
+  ['ger', 'DEU'],
   ['cote d’ivoire', 'CIV'],
   ['Turkiye', 'TUR'],
   ['', 'NZL'],

@@ -16,7 +16,7 @@ import { describe, expect, test } from 'vitest';
 
 import { DECOY_PIN, MAIN_PIN } from '../../dev/secrets';
 import { webCrypto } from '../../dev/standins/crypto';
-import { addItem, CARD, formWith, itemWith, noise } from '../support/items';
+import { addItem, CARD, itemWith, noise } from '../support/items';
 import { must, namesIn, newPhone, openPhone, recordOf } from '../support/phone';
 
 const targetOf = (phone) => ({ file: recordOf(phone).real.file, key: phone.access.key });
@@ -26,7 +26,7 @@ test('no stored byte holds item content, a PIN or a bare key', async () => {
   const phone = await openPhone(webCrypto);
   const photo = { side: 'front', bytes: Buffer.from('JFIF-planted-photo'.repeat(500)) };
   await addItem(phone.vault, { ...CARD, name: 'Zanzibar Quokka' }, [photo]);
-  await keepDraft(phone.vault, { itemId: 'a', form: formWith({ notes: 'half-typed secret' }) });
+  await keepDraft(phone.vault, { itemId: 'a', changes: { notes: 'half-typed secret' } });
   must(await phone.keyring.setDecoyPin(phone.access, DECOY_PIN));
   const decoy = await phone.unlock(DECOY_PIN);
   await addItem(decoy.vault, { name: 'Xylophone Club', memberNumber: '99887766554433' });
@@ -157,11 +157,11 @@ describe('saving', () => {
   test('a small change keeps photos and the draft; deleting takes both', async () => {
     const { vault } = await openPhone();
     const { id } = await addItem(vault, {}, [{ side: 'front', bytes: noise(10) }]);
-    const form = formWith({ notes: 'unfinished' });
-    await keepDraft(vault, { itemId: id, form });
+    const changes = { notes: 'unfinished' };
+    await keepDraft(vault, { itemId: id, changes });
     await amendItem(vault, id, (item) => ({ ...item, favorite: true }));
     expect(await loadPhotos(vault, id)).toHaveLength(1);
-    expect(await loadDraft(vault, id)).toEqual(form);
+    expect(await loadDraft(vault, id)).toEqual(changes);
     await deleteItem(vault, id);
     const rest = [await listItems(vault), await loadPhotos(vault, id), await listDrafts(vault)];
     expect(rest).toEqual([[], [], []]);

@@ -29,11 +29,12 @@ export interface Envelope {
 export type Pace = (done: number) => Promise<void>;
 
 export function isLongEnough(passphrase: string): boolean {
-  return Array.from(passphrase.normalize('NFC')).length >= MIN_PASSPHRASE_LENGTH;
+  return Array.from(passphrase.normalize('NFC').trim()).length >= MIN_PASSPHRASE_LENGTH;
 }
 
 async function withKey(crypto: Crypto, header: Uint8Array, passphrase: string): Promise<Envelope> {
-  const secret = utf8ToBytes(passphrase.normalize('NFKC'));
+  // A pasted space cannot be seen in a masked field, and would make the backup unopenable.
+  const secret = utf8ToBytes(passphrase.normalize('NFKC').trim());
   const iterations = createView(header).getUint32(ITERATIONS_AT);
   return { header, key: await crypto.pbkdf2(secret, header.slice(SALT_AT), iterations) };
 }

@@ -18,3 +18,8 @@ export function guessFormat(value: string): BarcodeFormat {
   if (retail && /^\d+$/.test(value) && hasCheckDigit(value)) return retail;
   return /^([ -~]{0,24}|\d{0,48})$/.test(value) && !value.includes('://') ? 'code128' : 'qr';
 }
+
+/** The value has the length of an EAN or UPC number, but not its check digit. */
+export function mayBeMistyped(value: string): boolean {
+  return /^\d+$/.test(value) && value.length in RETAIL_BY_LENGTH && !hasCheckDigit(value);
+}

@@ -18,10 +18,10 @@ const typed = z.string().default('');
 const optional = z.string().nullable().default(null);
 
 /**
- * The Editor's fields, as typed. A draft is stored in this shape, so a new field needs a default.
+ * The Editor's fields, as typed. Stored drafts use these names.
  * Every kind's fields are here at once: changing the category loses nothing until the save.
  */
-export const formSchema = z.object({
+const formSchema = z.object({
   category: z.enum(CATEGORIES).default('loyalty'),
   name: typed,
   issuer: typed,
@@ -44,6 +44,8 @@ export const formSchema = z.object({
   leadDays: z.string().default(String(DEFAULT_LEAD_DAYS)),
   /** Null follows the member number. Empty means no barcode. */
   barcodeValue: optional,
+  /** The stored value, which stays when there is no member number left to follow. */
+  barcodeFallback: typed,
   /** Null is guessed from the value. */
   barcodeFormat: z.enum(BARCODE_FORMATS).nullable().default(null),
   /** The value was scanned or stored, not typed, so it is kept to the last space. */
@@ -56,23 +58,27 @@ export const formSchema = z.object({
 
 export type ItemForm = z.infer<typeof formSchema>;
 
+export type Changes = Partial<ItemForm>;
+
 export function blankForm(color: string): ItemForm {
   return formSchema.parse({ color });
 }
 
-export function codeFields({ value, format, gs1 }: Code): Partial<ItemForm> {
+export function codeFields({ value, format, gs1 }: Code): Changes {
   return { barcodeValue: value, barcodeFormat: format, barcodeExact: true, gs1 };
 }
 
 /** A barcode that came from the member number keeps following it, so mending a typo mends both. */
-function storedCodeFields({ barcode, details }: Item): Partial<ItemForm> {
+function storedCodeFields({ barcode, details }: Item): Changes {
   const proposed = details.kind === 'loyalty' ? guessValue(details.memberNumber) : '';
   if (!barcode) return { barcodeValue: proposed ? '' : null };
   if (barcode.gs1 || barcode.value !== proposed) return codeFields(barcode);
-  return { barcodeFormat: barcode.format === guessFormat(proposed) ? null : barcode.format };
+  // Code 128 is what a mistyped retail number is taken for, so only that type is guessed again.
+  const guessed = barcode.format === 'code128' && guessFormat(proposed) === 'code128';
+  return { barcodeFallback: proposed, barcodeFormat: guessed ? null : barcode.format };
 }
 
-function detailFields(details: Details): Partial<ItemForm> {
+function detailFields(details: Details): Changes {
   if (details.kind !== 'payment') return details;
   return {
     holder: details.holder,
@@ -97,6 +103,9 @@ export function formOf(item: Item, photos: readonly Photo[]): ItemForm {
   });
 }
 
-export function sameForm(a: ItemForm, b: ItemForm): boolean {
-  return formSchema.keyof().options.every((field) => a[field] === b[field]);
+/** The fields of a form that differ from its baseline. */
+export function changesIn(form: ItemForm, baseline: ItemForm): Changes {
+  return Object.fromEntries(
+    Object.entries(form).filter(([field, value]) => value !== baseline[field as keyof ItemForm]),
+  );
 }

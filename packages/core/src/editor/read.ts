@@ -1,10 +1,10 @@
 /** Turns the Editor's fields, as typed, into clean values. */
 import { base64 } from '@scure/base';
 
-import { FORMATS } from '../barcodes/formats';
+import { type BarcodeFormat, FORMATS } from '../barcodes/formats';
 import { guessFormat, guessValue } from '../barcodes/guess';
 import { type Day, monthEnd } from '../dates';
-import { kindOf } from '../items/categories';
+import { type Kind, kindOf, KINDS } from '../items/categories';
 import { readDigits, withPlainDigits } from '../items/digits';
 import {
   changeTime,
@@ -29,18 +29,22 @@ export function readLine(typed: string): string {
 /** What the barcode field shows: its own text, or else the member number's. */
 export function shownBarcodeValue(form: ItemForm): string {
   if (form.barcodeValue !== null) return form.barcodeValue;
-  return kindOf(form.category) === 'loyalty' ? guessValue(readLine(form.memberNumber)) : '';
+  const member = kindOf(form.category) === 'loyalty' ? readLine(form.memberNumber) : '';
+  return guessValue(member) || form.barcodeFallback;
+}
+
+/** In a typed number, spaces are only grouping. Dashes are data, where the format can hold them. */
+function readTypedValue(typed: string, chosen: BarcodeFormat | null): string {
+  const digits = readDigits(typed);
+  if (digits === null) return typed.trim();
+  const { digitsOnly } = FORMATS[chosen ?? guessFormat(digits)];
+  return digitsOnly ? digits : withPlainDigits(typed).replace(/\s/g, '');
 }
 
 export function readCode(form: ItemForm): Code | null {
   const chosen = form.barcodeFormat;
-  let value = shownBarcodeValue(form);
-  if (!form.barcodeExact) {
-    // Spaces and dashes can be data, except where the format holds digits alone.
-    const digits = readDigits(value);
-    const numeric = digits !== null && FORMATS[chosen ?? guessFormat(digits)].digitsOnly;
-    value = numeric ? digits : (digits === null ? value : withPlainDigits(value)).trim();
-  }
+  const shown = shownBarcodeValue(form);
+  const value = form.barcodeExact ? shown : readTypedValue(shown, chosen);
   if (value === '') return null;
   const format = chosen ?? guessFormat(value);
   return { value, format, gs1: form.gs1 && FORMATS[format].gs1Prefix !== undefined };
@@ -57,6 +61,19 @@ export function readExpiry(form: ItemForm): Expiry | null {
   const lead = withPlainDigits(form.leadDays).trim();
   const valid = /^\d+$/.test(lead) && Number(lead) <= MAX_LEAD_DAYS;
   return expiresOn && valid ? { expiresOn, leadDays: Number(lead) } : null;
+}
+
+const FIELDS_BY_KIND: Record<Kind, readonly (keyof ItemForm)[]> = {
+  loyalty: ['memberNumber', 'balanceNote'],
+  payment: ['holder', 'cardNumber', 'cardExpiry', 'cvv'],
+  document: ['fullName', 'docNumber', 'country', 'birthDate', 'issueDate'],
+};
+
+/** The kinds that have filled fields for which the form's category has no place. */
+export function kindsLeftOut(form: ItemForm): Kind[] {
+  return KINDS.filter(
+    (kind) => kind !== kindOf(form.category) && FIELDS_BY_KIND[kind].some((field) => form[field]),
+  );
 }
 
 function readDetails(form: ItemForm): Details {

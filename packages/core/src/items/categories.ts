@@ -1,7 +1,9 @@
-/** Which set of fields an item has. */
-export type Kind = 'loyalty' | 'payment' | 'document';
+export const KINDS = ['loyalty', 'payment', 'document'] as const;
 
-const KINDS = {
+/** Which set of fields an item has. */
+export type Kind = (typeof KINDS)[number];
+
+const KIND_BY_CATEGORY = {
   loyalty: 'loyalty',
   reward: 'loyalty',
   store: 'loyalty',
@@ -13,19 +15,19 @@ const KINDS = {
   debit: 'payment',
   virtual: 'payment',
   transport: 'loyalty',
+  insurance: 'loyalty',
+  family: 'loyalty',
   pass: 'loyalty',
   id: 'document',
   passport: 'document',
   licence: 'document',
-  insurance: 'loyalty',
-  family: 'loyalty',
   travel: 'document',
 } as const satisfies Record<string, Kind>;
 
-export type Category = keyof typeof KINDS;
+export type Category = keyof typeof KIND_BY_CATEGORY;
 
-export const CATEGORIES = Object.keys(KINDS) as readonly Category[];
+export const CATEGORIES = Object.keys(KIND_BY_CATEGORY) as readonly Category[];
 
 export function kindOf(category: Category): Kind {
-  return KINDS[category];
+  return KIND_BY_CATEGORY[category];
 }

@@ -33,12 +33,15 @@ export function countryName(code: string): string {
   return countries.getName(code, 'en') ?? code;
 }
 
-/** Countries by any of their names. An exact name comes first, then the phone's own region. */
+/** Countries by any of their names. Whole names rank first, then beginnings, then the phone's region. */
 export function findCountries(query: string, homeRegion: string | null): Country[] {
   index ??= buildIndex();
   const words = foldedWords(query);
+  const typed = words.join(' ');
   const rank = ({ aliases, region }: IndexedCountry): number =>
-    2 * Number(aliases.includes(words.join(' '))) + Number(region === homeRegion);
+    4 * Number(aliases.includes(typed)) +
+    2 * Number(aliases.some((alias) => alias.startsWith(typed))) +
+    Number(region === homeRegion);
   return index
     .filter(({ aliases }) => words.every((word) => aliases.some((alias) => alias.includes(word))))
     .sort((a, b) => rank(b) - rank(a));

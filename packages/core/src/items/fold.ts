@@ -1,3 +1,5 @@
+import { withPlainDigits } from './digits';
+
 // Letters that Unicode does not split into a base letter and an accent.
 const PLAIN_LETTERS: Readonly<Record<string, string>> = {
   ł: 'l',
@@ -13,11 +15,11 @@ const PLAIN_LETTERS: Readonly<Record<string, string>> = {
   ς: 'σ',
 };
 const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
-const IGNORED = /[\u0300-\u036f]|[\p{P}\p{Cf}]/gu;
+const IGNORED = /[\u0300-\u036f]|\p{P}/gu;
 
 /** The form in which text is compared: no case, accents or punctuation. */
 export function fold(text: string): string {
-  return text
+  return withPlainDigits(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED, '')

@@ -35,6 +35,8 @@ export function groupedCardNumber(digits: string): string {
   return grouped(digits, networkOf(digits) === 'amex' ? [4, 6, 5] : []);
 }
 
+export const MASKED_CVV = '•••';
+
 export function maskedCardNumber(digits: string): string {
   return `•••• ${digits.slice(-4)}`;
 }

@@ -1,5 +1,4 @@
 import { CATEGORIES, type Category } from './categories';
-import { withPlainDigits } from './digits';
 import { fold, foldedWords } from './fold';
 import type { Summary } from './summary';
 
@@ -9,7 +8,7 @@ export type Search = (list: readonly Summary[], query: string) => readonly Summa
 export function createSearch(labelOf: (category: Category) => string): Search {
   const labels = CATEGORIES.map((category) => [category, fold(labelOf(category))] as const);
   return (list, query) =>
-    foldedWords(withPlainDigits(query)).reduce((found, word) => {
+    foldedWords(query).reduce((found, word) => {
       const inLabel = Object.fromEntries(labels.map(([key, label]) => [key, label.includes(word)]));
       return found.filter((entry) => entry.words.includes(word) || inLabel[entry.category]);
     }, list);

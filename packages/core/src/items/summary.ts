@@ -1,5 +1,6 @@
+import { captionOf } from '../barcodes/caption';
+import { FORMATS } from '../barcodes/formats';
 import type { Category } from './categories';
-import { readDigits } from './digits';
 import { fold } from './fold';
 import type { Expiry, Item } from './item';
 
@@ -21,11 +22,19 @@ export interface Summary {
   readonly words: string;
 }
 
+/** A scanned card's number is the one under its bars. */
+export function memberNumberOf({ details, barcode }: Item): string {
+  if (details.kind !== 'loyalty') return '';
+  const printed = barcode && !FORMATS[barcode.format].twoDimensional;
+  return details.memberNumber || (printed ? captionOf(barcode) : '');
+}
+
 export function summarise(item: Item): Summary {
   const { id, category, name, issuer, color, favorite, expiry, details } = item;
   const lastFour = details.kind === 'payment' ? details.number.slice(-4) : '';
-  const member = details.kind === 'loyalty' ? details.memberNumber : '';
-  const number = lastFour || (readDigits(member) ?? member.replace(/\s/g, ''));
+  const member = memberNumberOf(item);
+  // Without their spaces, so that "h&m" finds "H & M" and a number is found however it is grouped.
+  const joined = [name, lastFour || member].map((text) => text.replace(/\s/g, ''));
   const sortName = fold(name).replace(/\d+/g, (digits) => digits.padStart(6, '0'));
   return {
     id,
@@ -38,7 +47,7 @@ export function summarise(item: Item): Summary {
     hasBarcode: item.barcode !== null,
     expiry,
     order: `${favorite ? '0' : '1'}${sortName.trim()}`,
-    words: fold([name, issuer, number, item.notes].join(' ')),
+    words: fold([...joined, issuer, item.notes].join(' ')),
   };
 }
 

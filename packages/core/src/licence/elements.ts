@@ -1,5 +1,5 @@
 /** The structure of an AAMVA barcode: a header, then elements that each start with a three-letter id. */
-import { unglue } from './unglue';
+import { type Element, unglue } from './unglue';
 
 export interface Subfile {
   readonly kind: 'licence' | 'id';
@@ -25,17 +25,17 @@ export function readSubfile(payload: string): Subfile | null {
 
   const body = payload.slice(header[0].length);
   const lines = body.split(SEPARATORS).map((line) => line.replace(MARKER, ''));
-  const isElement = (line: string): boolean => /^D[A-Z]{2}/.test(line);
-  const [first = '', second] = lines.filter(isElement);
+  const own = lines.filter((line) => /^D[A-Z]{2}/.test(line));
+  const glued = own.length === 1;
+  const found = glued
+    ? unglue(own.join('').replace(STATE_SUBFILE, ''), Number(header[1]))
+    : own.map((line): Element => [line.slice(0, 3), line.slice(3)]);
 
-  // A scan that stops short of the declared length ends inside its last element.
-  const cutShort = body.length < Number(designator[2]) - 3;
-  if (cutShort && !FIXED_LENGTH.test(lines.at(-1) ?? '')) lines.pop();
-
-  const pairs =
-    second === undefined
-      ? unglue(first.replace(STATE_SUBFILE, ''), Number(header[1]))
-      : lines.filter(isElement).map((line) => [line.slice(0, 3), line.slice(3)] as const);
+  // A scan that stops inside an element, short of the declared length, has only part of its value.
+  const last = found.at(-1)?.join('') ?? '';
+  const withSeparators = body.length + (glued ? found.length : 1);
+  const cut = body.endsWith(last) && withSeparators < Number(designator[2]);
+  const pairs = cut && !FIXED_LENGTH.test(last) ? found.slice(0, -1) : found;
   return {
     kind: designator[1] === 'ID' ? 'id' : 'licence',
     // Reversed, so that the first of a repeated id wins.

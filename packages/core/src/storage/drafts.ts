@@ -1,12 +1,12 @@
 /** Unfinished edits, by the id of the item that they change or would create. */
-import { formSchema, type ItemForm } from '../editor/form';
-import { parseJson } from '../json';
+import type { Changes } from '../editor/form';
 import type { Connection } from './connection';
 import { deleteDraft } from './rows';
 
+/** Only the changed fields, so that it never undoes what happened to the item since. */
 export interface Draft {
   readonly itemId: string;
-  readonly form: ItemForm;
+  readonly changes: Changes;
 }
 
 export async function listDrafts(vault: Connection): Promise<string[]> {
@@ -16,16 +16,16 @@ export async function listDrafts(vault: Connection): Promise<string[]> {
   return rows.map((row) => row.item_id);
 }
 
-export async function loadDraft(vault: Connection, itemId: string): Promise<ItemForm | null> {
+export async function loadDraft(vault: Connection, itemId: string): Promise<Changes | null> {
   const [row] = await vault.read((sql) =>
-    sql.query<{ form: string }>('SELECT form FROM drafts WHERE item_id = ?', itemId),
+    sql.query<{ changes: string }>('SELECT changes FROM drafts WHERE item_id = ?', itemId),
   );
-  return row ? parseJson(formSchema, row.form) : null;
+  return row ? (JSON.parse(row.changes) as Changes) : null;
 }
 
-export async function keepDraft(vault: Connection, { itemId, form }: Draft): Promise<void> {
+export async function keepDraft(vault: Connection, { itemId, changes }: Draft): Promise<void> {
   await vault.write((sql) =>
-    sql.query('REPLACE INTO drafts VALUES (?, ?)', itemId, JSON.stringify(form)),
+    sql.query('REPLACE INTO drafts VALUES (?, ?)', itemId, JSON.stringify(changes)),
   );
 }
 

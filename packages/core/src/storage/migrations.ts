@@ -22,7 +22,7 @@ export const MIGRATIONS: readonly string[] = [
      bytes BLOB NOT NULL,
      PRIMARY KEY (item_id, side)
    ) STRICT;
-   CREATE TABLE drafts (item_id TEXT PRIMARY KEY, form TEXT NOT NULL) STRICT;
+   CREATE TABLE drafts (item_id TEXT PRIMARY KEY, changes TEXT NOT NULL) STRICT;
    CREATE TABLE vault (created_at TEXT NOT NULL, settings TEXT NOT NULL) STRICT;
    INSERT INTO vault VALUES (strftime('%Y-%m-%dT%H:%M:%fZ'), '{}');`,
 ];

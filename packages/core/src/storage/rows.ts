@@ -38,7 +38,7 @@ export async function deleteDraft(sql: Sql, itemId: string): Promise<void> {
 }
 
 export async function deleteAllItems(sql: Sql): Promise<void> {
-  await sql.exec('DELETE FROM items');
+  await sql.exec('DELETE FROM items; DELETE FROM drafts');
 }
 
 export async function countItems(sql: Sql): Promise<number> {

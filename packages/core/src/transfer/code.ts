@@ -3,7 +3,7 @@ import { wordlist } from '@scure/bip39/wordlists/english.js';
 
 import type { Crypto } from '../ports';
 
-export const CODE_WORDS = 6;
+const CODE_WORDS = 6;
 
 /** 66 random bits. The list's 2,048 words divide 65,536 evenly, so none is favoured. */
 export function newCode(crypto: Crypto): string[] {
