@@ -37,7 +37,13 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   updates: { enabled: false },
   experiments: { typedRoutes: true, reactCompiler: true },
-  ios: { bundleIdentifier: ID },
+  ios: {
+    bundleIdentifier: ID,
+    // The jailbreak tools that jail-monkey looks for.
+    infoPlist: {
+      LSApplicationQueriesSchemes: ['activator', 'cydia', 'filza', 'sileo', 'undecimus', 'zbra'],
+    },
+  },
   android: {
     package: ID,
     allowBackup: false,
@@ -59,8 +65,11 @@ const config: ExpoConfig = {
       'expo-notifications',
       { icon: './assets/icon-notification.png', color: PALETTES.light.accent },
     ],
-    // react-native-quick-crypto needs iOS 16.4.
-    ['expo-build-properties', { ios: { deploymentTarget: '16.4' } }],
+    // react-native-quick-crypto needs iOS 16.4. Before Android 10, taking a photo needs shared storage.
+    [
+      'expo-build-properties',
+      { ios: { deploymentTarget: '16.4' }, android: { minSdkVersion: 29 } },
+    ],
     [
       'expo-splash-screen',
       {

@@ -17,7 +17,8 @@ export default {
   darkMode: 'class',
   theme: {
     colors: mapValues(PALETTES.light, (_, name) => `var(--${name})`),
-    fontFamily: mapValues(FONTS, (family) => [family, 'sans-serif']),
+    // On phones the preset extends `mono` with a system font, which only another extension outranks.
+    extend: { fontFamily: mapValues(FONTS, (family) => [family, 'sans-serif']) },
     // Each weight is a family of its own.
     fontWeight: {},
     borderRadius: mapValues(RADII, (radius) => `${radius}px`),

@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { before, describe, test } from 'node:test';
 
+import { FONTS } from '../../apps/mobile/src/theme/tokens';
 import { APP, run } from './expo';
 
 const LIBRARIES = `@gorhom/bottom-sheet @noble/ciphers @noble/hashes
@@ -15,16 +16,21 @@ const LIBRARIES = `@gorhom/bottom-sheet @noble/ciphers @noble/hashes
   react-native-toast-message zustand`.split(/\s+/);
 const BROWSER_ONLY = ['@7mind.io/sqlcipher-wasm', 'react-native-web', 'zxing-wasm'];
 
-/** Module paths from the source map, as the bundle's own text would prove nothing. */
-function modulesOf(platform: string): string[] {
+interface SourceMap {
+  readonly sources: readonly string[];
+  readonly sourcesContent: readonly string[];
+}
+
+function sourceMapsOf(platform: string): SourceMap[] {
   const folder = join(APP, 'dist/_expo/static/js', platform);
   return readdirSync(folder)
     .filter((file) => file.endsWith('.map'))
-    .flatMap(
-      (file) =>
-        (JSON.parse(readFileSync(join(folder, file), 'utf8')) as { sources: string[] }).sources,
-    );
+    .map((file) => JSON.parse(readFileSync(join(folder, file), 'utf8')) as SourceMap);
 }
+
+/** Module paths from the source map, as the bundle's own text would prove nothing. */
+const modulesOf = (platform: string): string[] =>
+  sourceMapsOf(platform).flatMap(({ sources }) => sources);
 
 const holds = (modules: readonly string[], library: string): boolean =>
   modules.some((path) => path.includes(`/node_modules/${library}/`));
@@ -50,6 +56,18 @@ void describe('bundles', () => {
       );
       assert.deepEqual(
         BROWSER_ONLY.filter((library) => holds(modules, library)),
+        [],
+      );
+    });
+
+    void test(`${platform} has compiled styles that use our fonts`, () => {
+      const styles = sourceMapsOf(platform)
+        .flatMap(({ sources, sourcesContent }) =>
+          sourcesContent.filter((_, index) => sources[index]?.includes(`/.cache/${platform}`)),
+        )
+        .join();
+      assert.deepEqual(
+        Object.values(FONTS).filter((family) => !styles.includes(family)),
         [],
       );
     });

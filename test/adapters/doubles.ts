@@ -11,10 +11,12 @@ export function secureStoreDouble(os, disk = { availableDiskSpace: 1e9 }) {
   }
   function prompt() {
     phone.prompts += 1;
-    if (phone.answer === 'cancel')
+    if (phone.answer === 'cancel') {
       throw new Error(`User canceled the ${os === 'ios' ? 'operation.' : 'authentication'}`);
-    if (phone.answer === 'fail')
+    }
+    if (phone.answer === 'fail') {
       throw new Error(os === 'ios' ? 'Authentication failed.' : 'Lockout.');
+    }
   }
 
   const store = {
@@ -62,8 +64,8 @@ export async function storageDouble() {
       this.uri = pathOf(parts);
       this.name = this.uri.split('/').at(-1);
     }
-    create({ idempotent, overwrite }) {
-      if (files.has(this.uri) && !idempotent && !overwrite) throw new Error('It already exists');
+    create({ overwrite }) {
+      if (files.has(this.uri) && !overwrite) throw new Error('It already exists');
       files.set(this.uri, Buffer.alloc(0));
     }
     list() {
@@ -77,25 +79,28 @@ export async function storageDouble() {
       for (const path of paths) files.delete(path);
       if (this.uri.endsWith('.db')) vaults.remove(this.name);
     }
-    write(bytes, { append } = {}) {
-      files.set(this.uri, Buffer.concat(append ? [files.get(this.uri), bytes] : [bytes]));
+    get exists() {
+      return files.has(this.uri);
     }
     get size() {
       return files.get(this.uri).length;
     }
-    open() {
+    open(mode) {
       const handle = { offset: 0, close: () => undefined };
       const readBytes = (length) =>
         new Uint8Array(files.get(this.uri)).slice(handle.offset, handle.offset + length);
-      return Object.assign(handle, { readBytes });
+      const writeBytes = (bytes) =>
+        files.set(this.uri, Buffer.concat(mode === 'wa' ? [files.get(this.uri), bytes] : [bytes]));
+      return Object.assign(handle, { readBytes, writeBytes });
     }
   }
 
   const connections = new Map();
   const sqlite = {
     async openDatabaseAsync(name, { useNewConnection } = {}) {
-      if (useNewConnection || !connections.has(name))
+      if (useNewConnection || !connections.has(name)) {
         connections.set(name, await vaults.open(name));
+      }
       files.set(`documents/SQLite/${name}`, null);
       const { exec, query, close } = connections.get(name);
       return {
@@ -110,5 +115,9 @@ export async function storageDouble() {
     cache: new Entry('cache'),
     availableDiskSpace: 1e9,
   };
-  return { files, sqlite, fileSystem: { File: Entry, Directory: Entry, Paths, FileMode: {} } };
+  return {
+    files,
+    sqlite,
+    fileSystem: { File: Entry, Directory: Entry, Paths, FileMode: { Append: 'wa' } },
+  };
 }

@@ -152,8 +152,9 @@ test('a shared file reads back whole, and sweeping takes only the copies', async
     'ImageManipulator/c.jpg',
     'd.HEIC',
     'font.ttf',
-  ])
+  ]) {
     files.set(`cache/${path}`, null);
+  }
   port.sweepCopies();
   expect([...files.keys()]).toEqual(['cache/Backups/mine.vaultbak', 'cache/font.ttf']);
   port.sweepShared();

@@ -33,7 +33,7 @@ async function setUpOn(os) {
   return {
     phone,
     files,
-    disk: fileSystem.Paths,
+    fileSystem,
     ports,
     keyring,
     access: must(await keyring.setUp(MAIN_PIN)),
@@ -47,10 +47,17 @@ test('native PBKDF2 gives the same bytes as noble', async () => {
 });
 
 test('Android never writes a key or an attempt that a full disk would lose', async () => {
-  const { keyring, disk, phone } = await setUpOn('android');
-  disk.availableDiskSpace = 0;
+  const { keyring, fileSystem, phone } = await setUpOn('android');
+  fileSystem.Paths.availableDiskSpace = 0;
   expect(await keyring.tryPin(WRONG_PIN)).toMatchObject({ fault: 'disk-full' });
   expect([...phone.entries.values()].filter(({ lost }) => lost)).toEqual([]);
+});
+
+test('a listing that silently fails on Android does not pass for a reinstall', async () => {
+  const { keyring, fileSystem } = await setUpOn('android');
+  fileSystem.Directory.prototype.list = () => [];
+  expect(await keyring.launch()).toMatchObject({ fault: 'storage' });
+  expect(await keyring.tryPin(MAIN_PIN)).toMatchObject({ ok: true });
 });
 
 describe.each(['ios', 'android'])('%s', (os) => {

@@ -8,6 +8,14 @@ const SHARED_FOLDER = 'Backups';
 const COPIES =
   /^(Camera|ImagePicker|ImageManipulator|DocumentPicker)$|\.(jpe?g|png|hei[cf]|avif|webp|gif|tiff?|bmp|dng)$/i;
 
+function closing<T>(handle: FileSystem.FileHandle, task: (handle: FileSystem.FileHandle) => T): T {
+  try {
+    return task(handle);
+  } finally {
+    handle.close();
+  }
+}
+
 export function phoneFiles(
   { File, FileMode, Paths }: typeof FileSystem,
   picker: typeof DocumentPicker,
@@ -22,7 +30,8 @@ export function phoneFiles(
       const file = new File(Paths.cache, SHARED_FOLDER, name);
       file.create({ intermediates: true, overwrite: true });
       return {
-        write: (bytes) => file.write(bytes, { append: true }),
+        // Not file.write(), whose append raises an uncatchable exception on a full iPhone.
+        write: (bytes) => closing(file.open(FileMode.Append), (handle) => handle.writeBytes(bytes)),
         share: () =>
           sharing.shareAsync(file.uri, {
             mimeType: 'application/octet-stream',
@@ -40,15 +49,11 @@ export function phoneFiles(
       return {
         name: asset.name,
         size: file.size,
-        async read(offset, length) {
-          const handle = file.open(FileMode.ReadOnly);
-          try {
+        read: async (offset, length) =>
+          closing(file.open(FileMode.ReadOnly), (handle) => {
             handle.offset = offset;
             return handle.readBytes(length);
-          } finally {
-            handle.close();
-          }
-        },
+          }),
       };
     },
     sweepCopies: () => sweep((name) => COPIES.test(name)),

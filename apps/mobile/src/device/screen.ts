@@ -23,7 +23,8 @@ export function phoneScreen(
   return {
     brighten: () =>
       inTurn(async () => {
-        levelBefore ??= await brightness.getBrightnessAsync();
+        // Android returns to the system's own level, and needs none saved.
+        levelBefore ??= os === 'ios' ? await brightness.getBrightnessAsync() : 0;
         await brightness.setBrightnessAsync(1);
       }),
     restoreBrightness: () =>
