@@ -33,6 +33,7 @@ export default defineConfig(
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-restricted-paths': ['error', { zones: ZONES }],
+      curly: ['error', 'multi-line'],
       'import-x/no-duplicates': 'error',
       'import-x/order': [
         'error',

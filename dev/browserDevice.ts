@@ -36,7 +36,7 @@ const screen: Screen = {
   blockCapture: async () => undefined,
 };
 
-/** The panel is this phone's settings, and Escape its Back button. */
+/** The panel is this phone's settings, and Escape or the browser's Back is its Back button. */
 const system: System = {
   isRooted: () => handset.getState().rooted,
   openSettings: async () => live.setState({ panelOpen: true }),
@@ -44,8 +44,13 @@ const system: System = {
     const onKey = ({ key }: KeyboardEvent): void => {
       if (key === 'Escape') listener();
     };
-    addEventListener('keydown', onKey, true);
-    return () => removeEventListener('keydown', onKey, true);
+    const onNavigate = ({ userInitiated }: NavigateEvent): void => {
+      if (userInitiated) listener();
+    };
+    const listening = new AbortController();
+    addEventListener('keydown', onKey, { capture: true, signal: listening.signal });
+    navigation.addEventListener('navigate', onNavigate, { signal: listening.signal });
+    return () => listening.abort();
   },
 };
 

@@ -1,18 +1,22 @@
 import { expect } from '@playwright/test';
 
 import { PASSPHRASE, WRONG_PASSPHRASE } from '../../dev/secrets';
+import { bulkyCards } from '../support/items';
 import { test } from './support/app';
 
-async function exportFile(app) {
-  await app.openWith([{ name: 'Grocer', memberNumber: '2001234567893' }, { name: 'Library' }]);
+async function exportFile(
+  app,
+  cards = [{ name: 'Grocer', memberNumber: '2001234567893' }, { name: 'Library' }],
+) {
+  await app.openWith(cards);
   await app.tab('Settings');
   await app.tap('Export backup Not exported yet');
-  await app.confirmPin();
   await app.fill({ Passphrase: 'too short' });
   await app.tap('Export');
   await app.sees('Use at least 10 characters', 'don’t match');
   await app.fill({ Passphrase: PASSPHRASE, 'Repeat passphrase': PASSPHRASE });
-  const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap('Export')]);
+  await app.tap('Export');
+  const [download] = await Promise.all([app.page.waitForEvent('download'), app.confirmPin()]);
   expect(download.suggestedFilename()).toMatch(/^tuckbox-[\d-]{10}\.vaultbak$/);
   await app.tap('Done');
   await app.sees('Last export');
@@ -61,4 +65,32 @@ test('Merge keeps newer edits, and Replace asks before it undoes them', async ({
     await app.tap('Done');
     await expect(app.button(/^(Renamed|Library)/)).toContainText(name);
   }
+});
+
+test('Cancel and a lock each roll back an import that is half done', async ({ app, other }) => {
+  const file = await exportFile(app, bulkyCards(300));
+  await other.openWith([]);
+  // Holds every read near the end of the file until it is resumed.
+  await other.page.evaluate(() => {
+    const { slice } = Blob.prototype;
+    File.prototype.slice = function (start, end) {
+      const held = end === this.size && new Promise((resume) => (window.resumeRead = resume));
+      return {
+        arrayBuffer: () =>
+          Promise.resolve(held).then(() => slice.call(this, start, end).arrayBuffer()),
+      };
+    };
+  });
+  await other.tap('Restore a backup');
+  await other.pickFile('Choose a file', file);
+  await other.fill({ Passphrase: PASSPHRASE });
+  for (const interrupt of [() => other.tap('Cancel'), () => other.switchAway()]) {
+    await other.tap('Continue');
+    await other.page.waitForFunction(() => window.resumeRead !== undefined);
+    await interrupt();
+    await other.page.evaluate(() => (window.resumeRead = window.resumeRead()));
+  }
+  await other.unlock();
+  await other.tap('Back');
+  await other.sees('No cards yet');
 });

@@ -47,7 +47,7 @@ test('photos are cropped or kept whole, stripped, viewed and removed', async ({ 
   await page.mouse.move(200, 650, { steps: 8 });
   await page.mouse.up();
   await app.tap('Crop to card');
-  await app.pickFile('Add back', await cardPhoto());
+  await app.pickFile('Add back photo', await cardPhoto());
   await app.tap('Keep whole');
   await app.fill({ Name: 'Pictured' });
   await app.tap('Save');
@@ -69,12 +69,24 @@ test('photos are cropped or kept whole, stripped, viewed and removed', async ({ 
   await expect(app.button(/photo$/)).toHaveAccessibleName('Back photo');
 });
 
+test('a lock between front and back keeps the front', async ({ app }) => {
+  await app.openWith([]);
+  await app.tap('Add');
+  await app.pickFile('Take photos', await cardPhoto());
+  await app.tap('Crop to card');
+  await app.sees('Add the back too?');
+  await app.switchAway();
+  await app.unlock();
+  await app.tap('Continue editing');
+  await expect(app.button('Front photo')).toBeVisible();
+});
+
 test('denied access and an unreadable picture both leave manual entry', async ({ app }) => {
   await app.control('Camera denied');
   await app.openWith([]);
   await app.tap('Add', 'Take photos');
   await app.sees('Access is off');
-  await app.tap('Enter manually', 'Add front');
+  await app.tap('Enter manually', 'Add front photo');
   await app.pickFile('Choose from gallery', {
     name: 'a.jpg',
     mimeType: 'image/jpeg',
@@ -95,7 +107,7 @@ test.describe(() => {
     await app.openItem('Visa');
     await app.tap('Edit', 'Reveal to edit');
     await app.confirmPin();
-    await app.tap('Add front');
+    await app.tap('Add front photo');
     await app.pickFile('Take a photo', await cardPhoto());
     await app.tap('Crop to card');
     await expect(app.button('Front photo')).toBeVisible();

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { DECOY_PIN, MAIN_PIN, NEW_PIN, WRONG_PIN } from '../../dev/secrets';
+import { DECOY_PIN, MAIN_PIN, NEW_PIN } from '../../dev/secrets';
 import { test } from './support/app';
 
 async function setDecoy(app, pin = DECOY_PIN) {
@@ -42,9 +42,9 @@ test('an install with a decoy looks the same as one without', async ({ app, othe
     await note('Clear decoy PIN');
     await phone.switchAway();
     await note('Forgot PIN?');
-    await phone.enterPin(WRONG_PIN);
+    await phone.failPin(1);
     await note('Wrong PIN');
-    for (let attempt = 0; attempt < 4; attempt += 1) await phone.enterPin(WRONG_PIN);
+    await phone.failPin(4);
     await note('Too many attempts');
     return trees;
   }
@@ -100,7 +100,7 @@ test('nothing of the real vault follows into the decoy', async ({ app, page }) =
     'About',
   ]) {
     await app.tap(row);
-    if (/Change|Export|Send/.test(String(row))) await app.confirmPin(DECOY_PIN);
+    if (/Change|Send/.test(String(row))) await app.confirmPin(DECOY_PIN);
     await expect(app.role('tablist')).toBeHidden();
     await isClean();
     await app.tap('Back');

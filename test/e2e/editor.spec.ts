@@ -64,7 +64,7 @@ test('changes are discarded only after a question, and no change needs none', as
   await app.sees('Edit item');
   await app.tap('Back', 'Edit');
   await app.fill({ Name: 'After' });
-  await app.tap('Back', 'Keep them');
+  await app.tap('Back', 'Keep editing');
   // A browser's Back cannot be stopped, so the changes are kept as a draft.
   await page.goBack();
   await app.tap('Edit');
@@ -84,6 +84,9 @@ test('too much text and a full disk are named, and what was typed stays', async 
   await app.control('Disk full');
   await app.tap('Save');
   await app.sees('storage is full');
+  // Freeing space means leaving the app, while not even a draft can be stored.
+  await app.switchAway();
+  await app.unlock();
   await app.control('Disk full');
   await app.tap('Save');
   await expect(app.button(/^Typed/)).toBeVisible();

@@ -1,44 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { MAIN_PIN, NEW_PIN, WRONG_PIN } from '../../dev/secrets';
-import { CARD } from '../support/items';
+import { MAIN_PIN, NEW_PIN } from '../../dev/secrets';
 import { test } from './support/app';
+import { startWithTwoCards } from './support/twoCards';
 
-test.use({ now: new Date('2027-01-07T20:00:00Z') });
-test.beforeEach(async ({ app }) => {
-  await app.setPhone('Permission', 'granted');
-  await app.install([
-    { ...CARD, name: 'Visa', cvv: '9753' },
-    { name: 'Grocer', memberNumber: '2001234567893' },
-  ]);
-});
-
-async function failPin(app, times) {
-  for (let attempt = 0; attempt < times; attempt += 1) await app.enterPin(WRONG_PIN);
-}
-
-test('acceptance 4: a card number is masked, and revealing it takes the PIN', async ({
-  app,
-  page,
-}) => {
-  await app.unlock();
-  await app.openItem('Visa');
-  await app.sees('•••• 1111');
-  await app.tap('Reveal');
-  await failPin(app, 1);
-  await app.sees('Wrong PIN');
-  expect(await app.everything()).not.toMatch(/4111|\b9753\b/);
-  await app.confirmPin();
-  await app.sees('4111 1111 1111 1111', '9753');
-
-  await page.clock.fastForward(30_000);
-  await app.tap('Reveal');
-  expect(await app.everything()).not.toMatch(/4111|\b9753\b/);
-  await app.confirmPin();
-  await app.tap('Edit');
-  await app.sees('Edit item');
-  expect(await app.everything()).not.toMatch(/4111|\b9753\b/);
-});
+startWithTwoCards();
 
 test('acceptance 6: 31 idle seconds lock the vault', async ({ app, page }) => {
   await app.unlock();
@@ -55,7 +21,7 @@ test('acceptance 6: 31 idle seconds lock the vault', async ({ app, page }) => {
 });
 
 test('acceptance 8: five wrong PINs disable input for 30 s', async ({ app, page }) => {
-  await failPin(app, 5);
+  await app.failPin(5);
   await expect(app.role('timer')).toHaveText(/Try again in 0:(30|2\d)/);
   await expect(app.button('1')).toBeDisabled();
 
@@ -63,7 +29,7 @@ test('acceptance 8: five wrong PINs disable input for 30 s', async ({ app, page 
   await page.reload();
   await expect(app.button('1')).toBeDisabled();
   await page.clock.fastForward(30_000);
-  await failPin(app, 1);
+  await app.failPin(1);
   await expect(app.role('timer')).toHaveText(/1:00|0:5\d/);
   await page.clock.fastForward(60_000);
   await app.unlock();
@@ -74,10 +40,10 @@ test('wrong PINs at Reveal and on Lock share one counter', async ({ app }) => {
   await app.unlock();
   await app.openItem('Visa');
   await app.tap('Reveal');
-  await failPin(app, 4);
+  await app.failPin(4);
   await app.switchAway();
   await app.isLocked();
-  await failPin(app, 1);
+  await app.failPin(1);
   await expect(app.role('alert')).toHaveText('Too many attempts.');
 });
 
@@ -127,70 +93,6 @@ test('no dialog, toast, link or Back press gets past Lock', async ({ app, page }
     await app.isLocked();
     expect(await app.view.innerHTML()).not.toMatch(/Grocer|Saved|Delete this|Auto-lock/);
   }
-});
-
-test('a card that was revealed as the lock came reveals once more without a prompt', async ({
-  app,
-}) => {
-  await app.unlock();
-  await app.openItem('Visa');
-  await app.tap('Reveal');
-  await app.confirmPin();
-  await app.switchAway();
-  await app.unlock();
-  await app.tap('Reveal');
-  await app.sees('4111 1111 1111 1111');
-  await app.tap('Hide', 'Reveal');
-  await app.sees('Confirm it’s you');
-});
-
-test('an unfinished edit comes back after a lock, and is offered after a restart', async ({
-  app,
-  page,
-}) => {
-  await app.unlock();
-  await app.newItem('Debit card');
-  await app.fill({ Name: 'Half', 'Card number': '5555 5555 55' });
-  await app.switchAway();
-  await app.unlock();
-  await app.tap(/^Card number: ••••/);
-  await expect(app.field('Card number')).toHaveValue('5555 5555 55');
-
-  await page.reload();
-  await app.unlock();
-  await app.tap('Continue editing');
-  await expect(app.field('Name')).toHaveValue('Half');
-  await app.tap(/^Card number: ••••/);
-  await app.confirmPin();
-  await app.tap('Back', 'Discard');
-  await app.sees('Grocer');
-  await expect(app.text('unfinished edit')).toBeHidden();
-});
-
-test('locking in the middle of a save loses nothing', async ({ app, page }) => {
-  await app.unlock();
-  await app.newItem();
-  await app.fill({ Name: 'Just in time' });
-  // Holds the browser's next write to disk until the app has locked.
-  await page.evaluate(() => {
-    const { close } = FileSystemWritableFileStream.prototype;
-    FileSystemWritableFileStream.prototype.close = async function () {
-      FileSystemWritableFileStream.prototype.close = close;
-      await new Promise((resume) => (window.resumeDisk = resume));
-      return close.call(this);
-    };
-  });
-  await app.tap('Save');
-  await page.waitForFunction(() => 'resumeDisk' in window);
-  await app.switchAway();
-  await app.isLocked();
-  await page.evaluate(() => window.resumeDisk());
-  await app.unlock();
-  await expect(app.role('heading', 'Just in time')).toBeVisible();
-  await page.reload();
-  await app.unlock();
-  await app.sees('Just in time');
-  await expect(app.text('unfinished edit')).toBeHidden();
 });
 
 test('biometrics unlock without a lock loop, and each failure falls back to the PIN', async ({

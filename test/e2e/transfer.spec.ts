@@ -1,15 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { decode } from '../support/barcodes';
-import { noise } from '../support/items';
+import { bulkyCards } from '../support/items';
 import { test } from './support/app';
-
-/** Cards whose notes do not compress: about 1.5 KB each. */
-const bulkyCards = (length) =>
-  Array.from({ length }, (_, index) => ({
-    name: `Card ${index}`,
-    notes: Buffer.from(noise(1500, index)).toString('base64'),
-  }));
 
 async function startSending(app, cards) {
   await app.openWith(cards);
@@ -31,7 +24,7 @@ test('acceptance 10: five items move by QR, and only with the right code', async
   expect(words).toHaveLength(6);
 
   await other.firstRun();
-  await other.tap('Receive a transfer');
+  await other.tap('Receive by QR');
   await other.supplyScan('qr', 'https://junk.example');
   const seen = new Set();
   for (let total = Infinity; seen.size < total;) {

@@ -71,6 +71,12 @@ test('Home searches, filters and puts favourites first', async ({ app }) => {
   await expect(app.button('Remove from favourites')).toBeVisible();
   await app.tap('Back');
   await expect.poll(shown).toBe('CAB');
+
+  await app.role('radio', 'Gift card').click();
+  await app.newItem();
+  await app.fill({ Name: 'Alder Two' });
+  await app.tap('Save');
+  await expect.poll(shown).toBe('CAAB');
 });
 
 test('a missing vault file explains itself and can start fresh', async ({ app }) => {

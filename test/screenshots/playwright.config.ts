@@ -9,13 +9,15 @@ const PHONES = [
   { width: 430, height: 860 + HANDLE },
 ];
 
+const looks = ['light', 'dark'].flatMap((colorScheme) =>
+  PHONES.map((viewport) => ({
+    name: `${colorScheme}-${viewport.width}`,
+    use: { colorScheme, viewport },
+  })),
+);
+
 export default defineConfig({
   ...base,
   testDir: '.',
-  projects: ['light', 'dark'].flatMap((colorScheme) =>
-    PHONES.map((viewport) => ({
-      name: `${colorScheme}-${viewport.width}`,
-      use: { colorScheme, viewport },
-    })),
-  ),
+  projects: [...looks, { name: 'large-text', metadata: { textScale: 1.6 } }],
 });

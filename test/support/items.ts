@@ -32,6 +32,13 @@ export async function addItem(vault, fields = {}, photos = []) {
 export const noise = (length, seed = 0) =>
   new Uint8Array(createHash('shake128', { outputLength: length }).update(String(seed)).digest());
 
+/** Cards whose notes do not compress: about 1.5 KB each. */
+export const bulkyCards = (length) =>
+  Array.from({ length }, (_, index) => ({
+    name: `Card ${index}`,
+    notes: Buffer.from(noise(1500, index)).toString('base64'),
+  }));
+
 const text = (maxLength, minLength = 0) => fc.string({ unit: 'binary', minLength, maxLength });
 const instant = fc
   .integer({ min: 0, max: 5 })

@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
-import { MAIN_PIN } from '../../../dev/secrets';
+import { MAIN_PIN, WRONG_PIN } from '../../../dev/secrets';
 
 /** The app as its owner uses it: by role and name. */
 export class App {
@@ -58,6 +58,10 @@ export class App {
     await this.tap(first);
     // The pad is known to be still and enabled by now.
     for (const digit of rest) await this.button(digit).click({ force: true });
+  }
+
+  async failPin(times) {
+    for (let attempt = 0; attempt < times; attempt += 1) await this.enterPin(WRONG_PIN);
   }
 
   async choosePin(pin) {

@@ -1,4 +1,6 @@
 /** Walks through every screen and state, and calls `at` on each. */
+import { readFileSync } from 'node:fs';
+
 import { expect } from '@playwright/test';
 
 import {
@@ -36,7 +38,7 @@ export const TOURS = {
     await at('forgot-pin');
     await app.control('Rooted, from next launch');
     await app.page.reload();
-    for (let attempt = 0; attempt < 5; attempt += 1) await app.enterPin(WRONG_PIN);
+    await app.failPin(5);
     await app.sees('Too many attempts');
     await at('lockout-rooted');
   },
@@ -91,7 +93,7 @@ export const TOURS = {
     await at('countries');
     await app.tap('Back', /^Expiry date/);
     await at('date');
-    await app.tap('Done', 'Add front');
+    await app.tap('Done', 'Add front photo');
     await app.pickFile('Choose from gallery', await cardPhoto());
     await app.sees('Crop to card');
     await at('crop');
@@ -126,16 +128,21 @@ export const TOURS = {
     await app.sees('Decoy PIN set');
     await at('decoy-set');
     await app.tap('Done', /^Export backup/);
-    await app.confirmPin();
     await app.fill({ Passphrase: PASSPHRASE, 'Repeat passphrase': PASSPHRASE });
     await at('export');
     const download = app.page.waitForEvent('download');
     await app.tap('Export');
+    await app.confirmPin();
     const file = await (await download).path();
+    const backup = {
+      name: 'tuckbox-2027-01-07.vaultbak',
+      mimeType: 'application/octet-stream',
+      buffer: readFileSync(file),
+    };
     await at('exported');
     await app.tap('Done', 'Import backup');
     await at('import');
-    await app.pickFile('Choose a file', file);
+    await app.pickFile('Choose a file', backup);
     await app.fill({ Passphrase: WRONG_PASSPHRASE });
     await app.tap('Continue');
     await app.sees('Passphrase incorrect');

@@ -32,6 +32,7 @@ export async function restore(
   pace: Pace,
 ): Promise<ImportCounts> {
   const counts = await importBackup(vault, backup, mode, pace);
+  if (mode === 'replace') store.setState({ draftIds: [], held: [] });
   store.setState({ entries: await listItems(vault) });
   return counts;
 }

@@ -1,4 +1,10 @@
-import { blankForm, formOf, type ItemForm, sameForm } from '@tuckbox/core/editor/form';
+import {
+  blankForm,
+  type Changes,
+  changesIn,
+  formOf,
+  type ItemForm,
+} from '@tuckbox/core/editor/form';
 import { problemsOf } from '@tuckbox/core/editor/problems';
 import { readItem, readPhotos } from '@tuckbox/core/editor/read';
 import type { Result } from '@tuckbox/core/faults';
@@ -11,7 +17,7 @@ import { useEffect, useState } from 'react';
 import { type Resolver, useForm, type UseFormReturn } from 'react-hook-form';
 
 import { saveEdit, shelveEdit } from '../items/actions';
-import type { Session } from '../session/session';
+import { draftIdsOf, type Session, type SessionState } from '../session/session';
 import { useSession } from '../session/useSession';
 import { nextCardColor } from '../theme/cardColors';
 
@@ -20,7 +26,7 @@ export interface Subject {
   readonly itemId: string;
   readonly stored: Item | null;
   readonly storedForm: ItemForm | null;
-  readonly draft: ItemForm | null;
+  readonly draft: Changes | null;
 }
 
 export async function loadSubject(vault: Vault, itemId: string): Promise<Subject> {
@@ -54,26 +60,40 @@ function resolverFor({ store }: Session): Resolver<ItemForm> {
   };
 }
 
+interface Start extends Subject {
+  readonly baseline: ItemForm;
+  readonly initial: ItemForm;
+}
+
+function startOf(subject: Subject, { entries, held, unsaved }: SessionState): Start {
+  const inMemory = [unsaved, ...held].find((edit) => edit?.itemId === subject.itemId);
+  const baseline = subject.storedForm ?? blankForm(nextCardColor(entries.length));
+  return {
+    ...subject,
+    baseline,
+    initial: { ...baseline, ...(inMemory?.changes ?? subject.draft) },
+  };
+}
+
 export function useEditor(subject: Subject): Editor {
   const session = useSession();
   const { store, device } = session;
-  const [{ itemId, stored, draft, baseline }] = useState(() => ({
-    ...subject,
-    baseline: subject.storedForm ?? blankForm(nextCardColor(store.getState().entries.length)),
-  }));
-  const guarded = holdsSecrets(baseline) || (draft !== null && holdsSecrets(draft));
-  const form = useForm<ItemForm>({
-    defaultValues: draft ?? { ...baseline, ...store.getState().prefill },
-    resolver: resolverFor(session),
-  });
+  const [{ itemId, stored, baseline, initial }] = useState(() =>
+    startOf(subject, store.getState()),
+  );
+  const guarded = holdsSecrets(baseline) || holdsSecrets(initial);
+  const form = useForm<ItemForm>({ defaultValues: initial, resolver: resolverFor(session) });
 
   // The session always holds the latest changes, so that a lock can keep them.
   const { subscribe, getValues } = form;
   useEffect(() => {
     function share(): void {
       const values = getValues();
-      const changed = draft !== null || !sameForm(values, baseline);
-      store.setState({ unsaved: changed ? { itemId, form: values } : null });
+      const changes = changesIn(values, baseline);
+      // A resumed draft counts even when undone by hand, so that leaving clears it.
+      const changed =
+        Object.keys(changes).length > 0 || draftIdsOf(store.getState()).includes(itemId);
+      store.setState({ unsaved: changed ? { itemId, changes } : null });
       if (!guarded && holdsSecrets(values)) store.setState({ revealedId: itemId });
     }
     share();
@@ -82,7 +102,7 @@ export function useEditor(subject: Subject): Editor {
       unsubscribe();
       void shelveEdit(session);
     };
-  }, [subscribe, getValues, session, store, itemId, draft, baseline, guarded]);
+  }, [subscribe, getValues, session, store, itemId, initial, baseline, guarded]);
 
   const save = (values: ItemForm): Promise<Result> =>
     saveEdit(session, readItem(values, itemId, stored, device.clock.now()), readPhotos(values));

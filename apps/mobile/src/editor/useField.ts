@@ -1,4 +1,4 @@
-import type { ItemForm } from '@tuckbox/core/editor/form';
+import type { Changes, ItemForm } from '@tuckbox/core/editor/form';
 import { OLDEST_CARD_YEARS, type Problem } from '@tuckbox/core/editor/problems';
 import { MAX_LEAD_DAYS, TEXT_LIMITS } from '@tuckbox/core/items/item';
 import { type RefCallBack, useController, useFormContext, useWatch } from 'react-hook-form';
@@ -33,7 +33,7 @@ export function useDerived<T>(compute: (form: ItemForm) => T): T {
 }
 
 /** Changes several fields at once. */
-export function useFill(): (fields: Partial<ItemForm>) => void {
+export function useFill(): (fields: Changes) => void {
   const { setValue } = useFormContext<ItemForm>();
   return (fields) => {
     for (const [name, value] of Object.entries(fields)) setValue(name as keyof ItemForm, value);

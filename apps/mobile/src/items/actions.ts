@@ -7,8 +7,12 @@ import { amendItem, deleteItem, saveItem } from '@tuckbox/core/storage/items';
 
 import type { Session, SessionState } from '../session/session';
 
-const withoutDraft = ({ draftIds }: SessionState, itemId: string): Partial<SessionState> => ({
+const withoutDraft = (
+  { draftIds, held }: SessionState,
+  itemId: string,
+): Pick<SessionState, 'draftIds' | 'held' | 'unsaved'> => ({
   draftIds: draftIds.filter((id) => id !== itemId),
+  held: held.filter((draft) => draft.itemId !== itemId),
   unsaved: null,
 });
 
@@ -50,12 +54,17 @@ export function remove({ vault, store, run }: Session, itemId: string): Promise<
 }
 
 /** Keeps the Editor's changes as a draft, when it closes with neither a save nor a discard. */
-export async function shelveEdit({ vault, store, run }: Session): Promise<void> {
-  const { unsaved } = store.getState();
+export async function shelveEdit({ vault, store, run, isOpen }: Session): Promise<void> {
+  const { unsaved, saving } = store.getState();
+  // At a lock, the session has taken care of them.
+  if (!unsaved || !isOpen()) return;
   store.setState({ unsaved: null });
-  if (unsaved && (await run(() => keepDraft(vault, unsaved))).ok) {
-    store.setState(({ draftIds }) => ({ draftIds: [...new Set([unsaved.itemId, ...draftIds])] }));
-  }
+  if ((await saving)?.ok) return;
+  const { ok } = await run(() => keepDraft(vault, unsaved));
+  const { draftIds, held } = withoutDraft(store.getState(), unsaved.itemId);
+  store.setState(
+    ok ? { draftIds: [unsaved.itemId, ...draftIds], held } : { held: [unsaved, ...held] },
+  );
 }
 
 export function discardDraft({ vault, store, run }: Session, itemId: string): Promise<Result> {

@@ -1,7 +1,7 @@
 import { CATEGORIES, type Category } from '@tuckbox/core/items/categories';
 import { createSearch } from '@tuckbox/core/items/search';
 import type { Summary } from '@tuckbox/core/items/summary';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession, useSessionState } from '../session/useSession';
@@ -16,6 +16,7 @@ export interface FilteredList {
   readonly filters: readonly Filter[];
   readonly filter: Filter;
   readonly setFilter: (filter: Filter) => void;
+  readonly showAll: () => void;
 }
 
 const FILTER_FLAG = 'filter';
@@ -36,7 +37,10 @@ function narrow(entries: readonly Summary[], filter: Filter): readonly Summary[]
 
 export function useFilteredList(): FilteredList {
   const { t } = useTranslation();
-  const { flags } = useSession().device;
+  const {
+    store,
+    device: { flags },
+  } = useSession();
   const entries = useSessionState((state) => state.entries);
   const [search] = useState(() => createSearch((category) => t(`categories.${category}`)));
   const [query, setQuery] = useState('');
@@ -50,6 +54,21 @@ export function useFilteredList(): FilteredList {
     flags.set(FILTER_FLAG, next);
   }
 
+  function showAll(): void {
+    setQuery('');
+    setFilter('all');
+  }
+
+  // A card that was just added must not be hidden by an earlier search.
+  const onAdded = useEffectEvent(showAll);
+  useEffect(
+    () =>
+      store.subscribe((now, before) => {
+        if (now.entries.length > before.entries.length) onAdded();
+      }),
+    [store],
+  );
+
   const shown = search(narrow(entries, filter), query);
-  return { shown, query, setQuery, filters, filter, setFilter };
+  return { shown, query, setQuery, filters, filter, setFilter, showAll };
 }

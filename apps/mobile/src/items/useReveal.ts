@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useSession, useSessionState } from '../session/useSession';
 
@@ -26,22 +26,35 @@ export const NOTHING_TO_HIDE: Reveal = {
 export function useReveal(itemId: string, reauthenticate: () => Promise<boolean>): Reveal {
   const { store } = useSession();
   const revealed = useSessionState((state) => state.revealedId === itemId);
-  const [prolonged, setProlonged] = useState(0);
+  const [restarts, setRestarts] = useState(0);
+  const inFront = useRef(false);
   const hide = useCallback(() => store.setState({ revealedId: null }), [store]);
+  const prolong = (): void => setRestarts((count) => count + 1);
 
-  useFocusEffect(useCallback(() => hide, [hide]));
+  useFocusEffect(
+    useCallback(() => {
+      inFront.current = true;
+      return () => {
+        inFront.current = false;
+        hide();
+      };
+    }, [hide]),
+  );
   useEffect(() => {
-    if (!revealed) return undefined;
+    if (restarts === 0) return undefined;
     const timer = setTimeout(hide, REVEAL_MS);
     return () => clearTimeout(timer);
-  }, [revealed, prolonged, hide]);
+  }, [restarts, hide]);
 
   async function reveal(): Promise<boolean> {
-    const allowed =
-      revealed || store.getState().revealPassFor === itemId || (await reauthenticate());
-    if (allowed) store.setState({ revealedId: itemId, revealPassFor: null });
-    return allowed;
+    // Read now: the caller may have waited on a sheet while the card masked itself.
+    const { revealedId, revealPassFor } = store.getState();
+    const allowed = revealedId === itemId || revealPassFor === itemId || (await reauthenticate());
+    if (!allowed || !inFront.current) return false;
+    store.setState({ revealedId: itemId, revealPassFor: null });
+    prolong();
+    return true;
   }
 
-  return { revealed, reveal, hide, prolong: () => setProlonged((count) => count + 1) };
+  return { revealed, reveal, hide, prolong };
 }

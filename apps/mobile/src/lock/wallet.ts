@@ -68,11 +68,14 @@ export function createWallet(device: Device): Wallet {
   /** Settles once the last session has closed its vault. */
   let leftAt: Promise<Partial<Record<VaultId, Place>>> = Promise.resolve({});
 
+  const sealedDrafts: Record<VaultId, readonly string[]> = { real: [], decoy: [] };
+
   /** Null while no key is in memory. */
   function period(): number | null {
     const { phase } = store.getState();
-    if (phase.kind === 'open')
+    if (phase.kind === 'open') {
       return phase.session.store.getState().settings.autoLockSeconds * 1000;
+    }
     return phase.kind === 'broken' ? DEFAULT_SETTINGS.autoLockSeconds * 1000 : null;
   }
 
@@ -86,7 +89,10 @@ export function createWallet(device: Device): Wallet {
     if (period() === null) return;
     if (phase.kind === 'open') {
       const { end, access } = phase.session;
-      leftAt = end().then((place) => ({ [access.vaultId]: place }));
+      leftAt = end().then((remains) => {
+        sealedDrafts[access.vaultId] = remains.sealedDrafts;
+        return { [access.vaultId]: remains.place };
+      });
     }
     store.setState({
       phase: { kind: 'locked' },
@@ -128,7 +134,10 @@ export function createWallet(device: Device): Wallet {
     leftAt = Promise.resolve({});
     const opened = await keyring.openVault(access);
     if (!opened.ok) return opened;
-    const start = store.getState().remindersWanted ? { ...HOME, path: '/reminders' } : place;
+    const start = {
+      place: store.getState().remindersWanted ? { ...HOME, path: '/reminders' } : place,
+      sealedDrafts: sealedDrafts[access.vaultId],
+    };
     const started = await settle(() => startSession(device, access, opened.value, start));
     if (!started.ok) await settle(() => opened.value.close());
     return started;
@@ -161,6 +170,7 @@ export function createWallet(device: Device): Wallet {
 
   async function startAfresh(access: Access): Promise<void> {
     await leave();
+    sealedDrafts[access.vaultId] = [];
     const result = await unlock(async () => {
       const emptied = await keyring.startAfresh(access);
       return emptied.ok ? { ok: true, value: access } : emptied;

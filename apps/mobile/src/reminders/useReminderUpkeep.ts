@@ -5,6 +5,9 @@ import { useSession, useSessionState } from '../session/useSession';
 import { changeSettings } from '../settings/actions';
 import { requestNotifications, syncReminders } from './actions';
 
+/** Where a question interrupts nothing, such as a barcode or the result of an import. */
+const QUIET_PATHS = ['/', '/item', '/settings'];
+
 /**
  * Reconciles on unlock, on every change to the items, past midnight and on return to the app.
  * When the first expiry arrives, by whatever way, it explains and asks for permission.
@@ -35,7 +38,8 @@ export function useReminderUpkeep(explain: () => Promise<boolean>): void {
     if (session.isOpen()) await changeSettings(session, { remindersOffered: true });
   });
   const due = useSessionState(
-    ({ notifications, settings, entries }) =>
+    ({ notifications, settings, entries, path }) =>
+      QUIET_PATHS.includes(path) &&
       notifications === 'askable' &&
       !settings.remindersOffered &&
       entries.some(({ expiry }) => expiry !== null),

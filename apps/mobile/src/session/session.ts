@@ -1,10 +1,10 @@
 import { createPatternCache, type PatternCache } from '@tuckbox/core/barcodes/encode';
 import { type Day, dayOf } from '@tuckbox/core/dates';
-import type { ItemForm } from '@tuckbox/core/editor/form';
 import { type Result, settle } from '@tuckbox/core/faults';
 import type { Summary } from '@tuckbox/core/items/summary';
+import { keepOrSeal, unseal } from '@tuckbox/core/lock/sealedDrafts';
 import type { Permission } from '@tuckbox/core/ports';
-import { type Draft, keepDraft, listDrafts } from '@tuckbox/core/storage/drafts';
+import { type Draft, listDrafts } from '@tuckbox/core/storage/drafts';
 import { listItems } from '@tuckbox/core/storage/items';
 import { loadSettings, type Settings } from '@tuckbox/core/storage/settings';
 import type { Access, Vault } from '@tuckbox/core/storage/vault';
@@ -14,7 +14,7 @@ import type { Device } from '../ports';
 
 /**
  * Where the owner is. Routes take no parameters, so that no address or history entry
- * holds anything of a vault. This is all that outlives a lock.
+ * holds anything of a vault.
  */
 export interface Place {
   readonly path: string;
@@ -27,20 +27,32 @@ export interface Place {
 
 export const HOME: Place = { path: '/', itemId: null, settingDecoyPin: false, revealPassFor: null };
 
+/** All that outlives a lock. */
+export interface Remains {
+  readonly place: Place;
+  readonly sealedDrafts: readonly string[];
+}
+
 export interface SessionState extends Place {
   readonly entries: readonly Summary[];
   readonly settings: Settings;
+  /** The items that have a draft in the vault. */
   readonly draftIds: readonly string[];
+  /** Drafts that are only in memory, until the next lock stores them. */
+  readonly held: readonly Draft[];
   readonly today: Day;
   readonly notifications: Permission | null;
   readonly remindersFailed: boolean;
-  /** What a scan or photos give the next new item. */
-  readonly prefill: Partial<ItemForm>;
-  /** The Editor's changes, while it has any. */
+  /** The edit in progress: the Editor's changes, or what a scan or photos will start it with. */
   readonly unsaved: Draft | null;
   /** The Editor's save, while it runs. */
   readonly saving: Promise<Result<unknown>> | null;
   readonly revealedId: string | null;
+}
+
+/** Every item with an unfinished edit waiting, the latest first. */
+export function draftIdsOf({ held, draftIds }: SessionState): string[] {
+  return [...held.map(({ itemId }) => itemId), ...draftIds];
 }
 
 /** One stretch of one vault being open. All that is known of the vault lives and ends with it. */
@@ -56,19 +68,20 @@ export interface Session {
   /** Settles a task within the session. */
   readonly run: <T>(task: () => Promise<T>) => Promise<Result<T>>;
   /** Lets a save finish, keeps an unfinished edit, and closes the vault. */
-  readonly end: () => Promise<Place>;
+  readonly end: () => Promise<Remains>;
 }
 
 export async function startSession(
   device: Device,
   access: Access,
   vault: Vault,
-  place: Place,
+  { place, sealedDrafts }: Remains,
 ): Promise<Session> {
-  const [entries, settings, draftIds] = await Promise.all([
+  const [entries, settings, draftIds, held] = await Promise.all([
     listItems(vault),
     loadSettings(vault),
     listDrafts(vault),
+    unseal(access, sealedDrafts),
   ]);
   const store = createStore<SessionState>(() => ({
     ...place,
@@ -78,7 +91,7 @@ export async function startSession(
     today: dayOf(device.clock.now()),
     notifications: null,
     remindersFailed: false,
-    prefill: {},
+    held,
     unsaved: null,
     saving: null,
     revealedId: null,
@@ -90,16 +103,19 @@ export async function startSession(
     return open ? result : { ok: false, fault: 'cancelled' };
   }
 
-  async function end(): Promise<Place> {
+  async function end(): Promise<Remains> {
     open = false;
     // Read before the first await, as screens clear some of this when they unmount.
-    const { path, itemId, settingDecoyPin, revealedId, unsaved, saving } = store.getState();
+    const { path, itemId, settingDecoyPin, revealedId, unsaved, saving, held } = store.getState();
     const saved = (await saving)?.ok === true;
-    if (unsaved && !saved) await settle(() => keepDraft(vault, unsaved));
+    const others = held.filter((draft) => draft.itemId !== unsaved?.itemId);
+    const drafts = unsaved && !saved ? [...others, unsaved] : others;
+    const sealedDrafts = await keepOrSeal(device.crypto, access, vault, drafts);
     await settle(() => vault.close());
-    return saved
+    const place = saved
       ? { ...HOME, path: '/item', itemId }
       : { path, itemId, settingDecoyPin, revealPassFor: revealedId };
+    return { place, sealedDrafts };
   }
 
   const patterns = createPatternCache();

@@ -1,4 +1,4 @@
-import type { ItemForm } from '@tuckbox/core/editor/form';
+import type { Changes } from '@tuckbox/core/editor/form';
 import { randomId } from '@tuckbox/core/random';
 import { type Href, router } from 'expo-router';
 
@@ -10,7 +10,7 @@ export interface Go {
   readonly instead: (path: Href) => void;
   readonly back: () => void;
   readonly toTab: (path: '/' | '/reminders') => void;
-  readonly toNewItem: (prefill: Partial<ItemForm>, how?: 'navigate' | 'replace') => void;
+  readonly toNewItem: (prefill: Changes, how?: 'navigate' | 'replace') => void;
 }
 
 /** Navigation that ends with its session. The router would hold a late call for the next vault. */
@@ -19,7 +19,7 @@ export function useGo(): Go {
 
   function go(move: () => void, state: Partial<SessionState> = {}): void {
     if (!isOpen()) return;
-    store.setState({ prefill: {}, revealPassFor: null, ...state });
+    store.setState({ revealPassFor: null, ...state });
     move();
   }
 
@@ -29,7 +29,9 @@ export function useGo(): Go {
     back: () => go(() => (router.canGoBack() ? router.back() : router.replace('/'))),
     toTab: (path) =>
       go(() => (router.canDismiss() ? router.dismissTo(path) : router.navigate(path))),
-    toNewItem: (prefill, how = 'navigate') =>
-      go(() => router[how]('/editor'), { itemId: randomId(device.crypto), prefill }),
+    toNewItem(changes, how = 'navigate') {
+      const itemId = randomId(device.crypto);
+      go(() => router[how]('/editor'), { itemId, unsaved: { itemId, changes } });
+    },
   };
 }

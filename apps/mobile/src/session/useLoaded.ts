@@ -10,10 +10,13 @@ export type Loaded<T> =
   | { readonly state: 'error'; readonly fault: FaultCode; readonly retry: () => void }
   | { readonly state: 'ready'; readonly value: T };
 
-/** Reads something of the item that the screen opened on, and again whenever that item is saved. */
-export function useLoaded<T>(read: (vault: Vault, itemId: string) => Promise<T | null>): Loaded<T> {
+/** Reads something of an item, and again whenever it is saved. By default, the item that was just opened. */
+export function useLoaded<T>(
+  read: (vault: Vault, itemId: string) => Promise<T | null>,
+  ofItem?: string,
+): Loaded<T> {
   const { vault, store, run } = useSession();
-  const [itemId] = useState(() => store.getState().itemId);
+  const [itemId] = useState(() => ofItem ?? store.getState().itemId);
   const version = useSessionState(({ entries }) => entries.find(({ id }) => id === itemId));
   const [result, setResult] = useState<Result<T | null>>();
   const [attempt, setAttempt] = useState(0);
@@ -28,7 +31,8 @@ export function useLoaded<T>(read: (vault: Vault, itemId: string) => Promise<T |
 
   if (itemId === null) return { state: 'missing' };
   if (!result) return { state: 'loading' };
-  if (!result.ok)
+  if (!result.ok) {
     return { state: 'error', fault: result.fault, retry: () => setAttempt(attempt + 1) };
+  }
   return result.value === null ? { state: 'missing' } : { state: 'ready', value: result.value };
 }

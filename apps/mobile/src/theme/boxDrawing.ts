@@ -35,6 +35,10 @@ export function boxDrawing(shadow: string): readonly Stroke[] {
     { d: CARD, fill: paper, outlined: true },
     { d: BARS, fill: ink },
     { d: BOX, fill: accent, outlined: true },
-    { d: 'M88 114a8 8 0 0 1 4.5 14.6l2.5 14.4h-14l2.5-14.4a8 8 0 0 1 4.5-14.6z', fill: paper },
+    {
+      d: 'M88 114a8 8 0 0 1 4.5 14.6l2.5 14.4h-14l2.5-14.4a8 8 0 0 1 4.5-14.6z',
+      fill: paper,
+      outlined: true,
+    },
   ];
 }

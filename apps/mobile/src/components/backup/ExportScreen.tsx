@@ -1,8 +1,9 @@
 import { isLongEnough, MIN_PASSPHRASE_LENGTH } from '@tuckbox/core/backup/envelope';
 import type { FaultCode } from '@tuckbox/core/faults';
 import type { OutgoingFile } from '@tuckbox/core/ports';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { writeBackup } from '../../backup/actions';
 import { useJob } from '../../backup/useJob';
@@ -17,24 +18,26 @@ import { Message } from '../kit/Message';
 import { FaultNotice } from '../kit/Notice';
 import { Screen } from '../kit/Screen';
 import { Txt } from '../kit/Txt';
-import { Guarded } from '../lock/Reauthenticate';
+import { useReauthenticate } from '../lock/Reauthenticate';
 import { JobScreen } from './JobScreen';
 
 const LENGTH = { length: MIN_PASSPHRASE_LENGTH };
 
-function Export(): ReactNode {
+export function ExportScreen(): ReactNode {
   const { t } = useTranslation();
   const { excused } = useWallet();
   const session = useSession();
   const go = useGo();
   const job = useJob();
+  const reauthenticate = useReauthenticate();
+  const repeatField = useRef<TextInput>(null);
   const [passphrase, setPassphrase] = useState('');
   const [repeated, setRepeated] = useState('');
   const [submitted, setSubmitted] = useState(false);
   const [fault, setFault] = useState<FaultCode>();
   const [file, setFile] = useState<OutgoingFile>();
   const tooShort = !isLongEnough(passphrase);
-  const mismatch = repeated !== passphrase;
+  const mismatch = repeated.trim() !== passphrase.trim();
 
   async function share(written: OutgoingFile): Promise<void> {
     reported(await session.run(() => excused(() => written.share())));
@@ -42,7 +45,7 @@ function Export(): ReactNode {
 
   async function submit(): Promise<void> {
     setSubmitted(true);
-    if (tooShort || mismatch) return;
+    if (tooShort || mismatch || !(await reauthenticate(t('backup.export')))) return;
     const result = await job.start((pace) => writeBackup(session, passphrase, pace));
     if (!result.ok) {
       setFault(result.fault);
@@ -84,10 +87,13 @@ function Export(): ReactNode {
         error={submitted && tooShort ? t('backup.tooShort', LENGTH) : undefined}
         value={passphrase}
         onChangeText={setPassphrase}
+        enterKeyHint="next"
+        onSubmitEditing={() => repeatField.current?.focus()}
       />
       <Field
         secureTextEntry
         autoCapitalize="none"
+        ref={repeatField}
         label={t('backup.repeat')}
         error={submitted && mismatch ? t('backup.mismatch') : undefined}
         value={repeated}
@@ -95,14 +101,5 @@ function Export(): ReactNode {
         onSubmitEditing={() => void submit()}
       />
     </Screen>
-  );
-}
-
-export function ExportScreen(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Guarded title={t('backup.export')}>
-      <Export />
-    </Guarded>
   );
 }

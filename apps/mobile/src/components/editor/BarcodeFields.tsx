@@ -1,5 +1,6 @@
 import { BARCODE_FORMATS, type BarcodeFormat, FORMATS } from '@tuckbox/core/barcodes/formats';
-import type { ItemForm } from '@tuckbox/core/editor/form';
+import { mayBeMistyped } from '@tuckbox/core/barcodes/guess';
+import type { Changes } from '@tuckbox/core/editor/form';
 import { barcodePrefill } from '@tuckbox/core/editor/prefill';
 import { readCode, shownBarcodeValue } from '@tuckbox/core/editor/read';
 import type { Code } from '@tuckbox/core/items/item';
@@ -51,7 +52,7 @@ export function BarcodeFields({ stored }: { readonly stored: Code | null }): Rea
   const asStored = code?.value === stored?.value && code?.format === stored?.format;
 
   async function scan(): Promise<void> {
-    const fields = await open<Partial<ItemForm>>((close) => (
+    const fields = await open<Changes>((close) => (
       <CodeScanner
         subject="card"
         read={barcodePrefill}
@@ -83,7 +84,11 @@ export function BarcodeFields({ stored }: { readonly stored: Code | null }): Rea
       {code && <FormatField current={code.format} />}
       {code && <BarcodePreview code={code} />}
       {code && proposed && !asStored && (
-        <Notice icon="info" tone="accent" text={t('editor.guess')} />
+        <Notice
+          icon="info"
+          tone="accent"
+          text={t(mayBeMistyped(code.value) ? 'editor.guessDoubtful' : 'editor.guess')}
+        />
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { CATEGORIES, type Category, kindOf } from '@tuckbox/core/items/categories';
+import { CATEGORIES, type Category, kindOf, KINDS } from '@tuckbox/core/items/categories';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,8 +7,6 @@ import { useField } from '../../editor/useField';
 import { PickField } from '../kit/Field';
 import { ChoiceRow, Group } from '../kit/Row';
 import { useSheet } from '../kit/Sheet';
-
-const KINDS = [...new Set(CATEGORIES.map(kindOf))];
 
 interface Props {
   /** Outside a payment category a card's photos are no longer masked, so that move is guarded. */

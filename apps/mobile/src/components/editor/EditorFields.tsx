@@ -1,7 +1,9 @@
+import type { ItemForm } from '@tuckbox/core/editor/form';
 import { readExpiry, readExpiryDay } from '@tuckbox/core/editor/read';
 import { kindOf } from '@tuckbox/core/items/categories';
 import type { Item } from '@tuckbox/core/items/item';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -59,6 +61,18 @@ interface Props {
 export function EditorFields({ stored, secrets }: Props): ReactNode {
   const { t } = useTranslation();
   const kind = useDerived((form) => kindOf(form.category));
+  // An item that began with photos is typed in from them.
+  const { getValues } = useFormContext<ItemForm>();
+  const [photosFirst] = useState(() => !stored && getValues('front') !== null);
+  const photos = (
+    <Group title={t('photos.title')}>
+      {secrets.revealed ? (
+        <PhotoFields />
+      ) : (
+        <RevealButton label={t('editor.revealToEdit')} onPress={secrets.reveal} />
+      )}
+    </Group>
+  );
   const barcode = (
     <Part>
       <BarcodeFields stored={stored?.barcode ?? null} />
@@ -68,6 +82,7 @@ export function EditorFields({ stored, secrets }: Props): ReactNode {
     <>
       <View className="gap-4">
         <CategoryField mayLeavePayment={secrets.reveal} />
+        {photosFirst && photos}
         <TextField name="name" autoCapitalize="words" placeholder={t('editor.namePlaceholder')} />
         {kind === 'loyalty' && (
           <TextField mono optional name="memberNumber" autoCapitalize="characters" />
@@ -93,13 +108,7 @@ export function EditorFields({ stored, secrets }: Props): ReactNode {
       </Part>
       {kind !== 'loyalty' && barcode}
       <Part>
-        <Group title={t('photos.title')}>
-          {secrets.revealed ? (
-            <PhotoFields />
-          ) : (
-            <RevealButton label={t('editor.revealToEdit')} onPress={secrets.reveal} />
-          )}
-        </Group>
+        {!photosFirst && photos}
         <ColorField />
         <FavouriteField />
       </Part>

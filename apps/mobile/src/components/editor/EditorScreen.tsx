@@ -1,6 +1,6 @@
 import type { ItemForm } from '@tuckbox/core/editor/form';
+import { kindsLeftOut } from '@tuckbox/core/editor/read';
 import type { FaultCode } from '@tuckbox/core/faults';
-import { kindOf } from '@tuckbox/core/items/categories';
 import { type ReactNode, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -29,12 +29,11 @@ function Editor({ subject }: { readonly subject: Subject }): ReactNode {
   const { form, stored, guarded, save } = useEditor(subject);
   const secrets = useReveal(subject.itemId, () => reauthenticate(t('editor.revealToEdit')));
   const [fault, setFault] = useState<FaultCode>();
-  useLeaveGuard(useAskToDiscard());
+  useLeaveGuard(useAskToDiscard(t('editor.keepEditing')));
 
   async function submit(values: ItemForm): Promise<void> {
-    const oldKind = stored?.details.kind;
-    if (oldKind && oldKind !== kindOf(values.category)) {
-      const question = { title: t('editor.dropTitle'), body: t(`editor.drop.${oldKind}`) };
+    for (const kind of kindsLeftOut(values)) {
+      const question = { title: t('editor.dropTitle'), body: t(`editor.drop.${kind}`) };
       if (!(await ask({ ...question, yes: t('editor.dropAction') }))) return;
     }
     const result = await save(values);

@@ -3,6 +3,7 @@ import { cardNumberProblem } from '@tuckbox/core/editor/problems';
 import { readDigits } from '@tuckbox/core/items/digits';
 import {
   groupedCardNumber,
+  MASKED_CVV,
   maskedCardNumber,
   networkOf,
   printedCardExpiry,
@@ -65,11 +66,13 @@ function SecretField({
   const { value, attach, error } = useField(name);
   const digits = readDigits(value) ?? '';
   if (!secrets.revealed) {
+    const masked = name === 'cvv' ? MASKED_CVV : maskedCardNumber(digits);
     return (
       <PickField
         ref={attach}
         label={t(`fields.${name}`)}
-        value={name === 'cvv' ? '•••' : maskedCardNumber(digits)}
+        value={value === '' ? null : masked}
+        placeholder={name === 'cvv' ? t('editor.optional') : ''}
         action="reveal"
         error={error}
         onPress={secrets.reveal}

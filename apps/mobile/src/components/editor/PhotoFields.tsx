@@ -46,7 +46,7 @@ function PhotoField({ side }: { readonly side: Side }): ReactNode {
         className="items-center justify-center gap-1 rounded-row border border-dashed border-accent"
         style={{ aspectRatio: CARD_ASPECT }}>
         <Icon name="camera" tone="accent" />
-        <Txt type="label" tone="accent">
+        <Txt type="label" tone="accent" className="text-center">
           {t(`photos.add.${side}`)}
         </Txt>
       </View>

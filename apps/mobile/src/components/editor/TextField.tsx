@@ -1,15 +1,12 @@
-import type { ItemForm } from '@tuckbox/core/editor/form';
+import type { TextField as LimitedField } from '@tuckbox/core/items/item';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useField } from '../../editor/useField';
 import { Field, type FieldProps } from '../kit/Field';
 
-type TypedField = {
-  [Name in keyof ItemForm]: [ItemForm[Name], string] extends [string, ItemForm[Name]]
-    ? Name
-    : never;
-}[keyof ItemForm];
+type TypedField =
+  Exclude<LimitedField, 'barcodeValue'> | 'cardNumber' | 'cardExpiry' | 'cvv' | 'leadDays';
 
 interface Props extends Omit<FieldProps, 'label'> {
   readonly name: TypedField;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAsk } from '../kit/Dialog';
 
-export function useAskToDiscard(): () => Promise<boolean> {
+export function useAskToDiscard(no?: string): () => Promise<boolean> {
   const { t } = useTranslation();
   const ask = useAsk();
   return () =>
@@ -10,6 +10,6 @@ export function useAskToDiscard(): () => Promise<boolean> {
       title: t('editor.discardTitle'),
       body: t('editor.discardBody'),
       yes: t('actions.discard'),
-      no: t('editor.keepEditing'),
+      no,
     });
 }

@@ -41,14 +41,9 @@ function CardRow({ entry }: { readonly entry: Summary }): ReactNode {
 /** Search, filter chips and the items that pass them. */
 export function CardList(): ReactNode {
   const { t } = useTranslation();
-  const { shown, query, setQuery, filters, filter, setFilter } = useFilteredList();
+  const { shown, query, setQuery, filters, filter, setFilter, showAll } = useFilteredList();
   const labelOf = (name: Filter): string =>
     name === 'all' || name === 'favourites' ? t(`home.${name}`) : t(`categories.${name}`);
-
-  function showAll(): void {
-    setQuery('');
-    setFilter('all');
-  }
 
   return (
     <>

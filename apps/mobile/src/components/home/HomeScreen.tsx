@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { reported } from '../../feedback/notify';
 import { discardDraft } from '../../items/actions';
 import { useWallet } from '../../lock/useWallet';
+import { draftIdsOf } from '../../session/session';
 import { useGo } from '../../session/useGo';
 import { useSession, useSessionState } from '../../session/useSession';
 import { useAskToDiscard } from '../editor/useAskToDiscard';
@@ -21,7 +22,7 @@ function DraftNotice(): ReactNode {
   const session = useSession();
   const go = useGo();
   const askToDiscard = useAskToDiscard();
-  const itemId = useSessionState((state) => state.draftIds[0]);
+  const itemId = useSessionState((state) => draftIdsOf(state)[0]);
   if (itemId === undefined) return null;
 
   const discard = async (): Promise<void> => {
@@ -60,7 +61,7 @@ export function HomeScreen(): ReactNode {
             <Button icon="add" label={t('home.addFirst')} onPress={add} />
             <View>
               <Button look="bare" label={t('home.restore')} onPress={() => go.to('/import')} />
-              <Button look="bare" label={t('home.receive')} onPress={() => go.to('/receive')} />
+              <Button look="bare" label={t('transfer.receive')} onPress={() => go.to('/receive')} />
             </View>
           </Message>
         </Scroller>

@@ -1,7 +1,6 @@
-import { captionOf } from '@tuckbox/core/barcodes/caption';
-import { FORMATS } from '@tuckbox/core/barcodes/formats';
 import type { Item } from '@tuckbox/core/items/item';
 import { groupedCardNumber, maskedCardNumber } from '@tuckbox/core/items/payment';
+import { memberNumberOf } from '@tuckbox/core/items/summary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,17 +14,12 @@ interface Props {
   readonly masked: boolean;
 }
 
-function numberOf({ item: { details, barcode }, masked }: Props): string {
-  switch (details.kind) {
-    case 'payment':
-      return (masked ? maskedCardNumber : groupedCardNumber)(details.number);
-    case 'document':
-      return details.docNumber;
-    case 'loyalty': {
-      const printed = barcode && !FORMATS[barcode.format].twoDimensional;
-      return details.memberNumber || (printed ? captionOf(barcode) : '');
-    }
+function numberOf({ item, masked }: Props): string {
+  const { details } = item;
+  if (details.kind === 'payment') {
+    return (masked ? maskedCardNumber : groupedCardNumber)(details.number);
   }
+  return details.kind === 'document' ? details.docNumber : memberNumberOf(item);
 }
 
 export function HeroCard({ item, masked }: Props): ReactNode {
@@ -45,7 +39,7 @@ export function HeroCard({ item, masked }: Props): ReactNode {
         </Txt>
       </View>
       <View className="gap-2">
-        <Txt role="heading" type="title" color={ink}>
+        <Txt role="heading" type="title" color={ink} className="text-left">
           {item.name}
         </Txt>
         {number !== '' && (

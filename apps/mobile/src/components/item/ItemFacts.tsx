@@ -1,7 +1,7 @@
 import { FORMATS } from '@tuckbox/core/barcodes/formats';
 import { countryName } from '@tuckbox/core/items/countries';
 import type { Details, Item } from '@tuckbox/core/items/item';
-import { printedCardExpiry } from '@tuckbox/core/items/payment';
+import { MASKED_CVV, printedCardExpiry } from '@tuckbox/core/items/payment';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -31,7 +31,7 @@ function DetailFacts({ details, masked }: DetailProps): ReactNode {
             <Fact
               mono
               label={t('fields.cvv')}
-              value={details.cvv && masked ? '•••' : details.cvv}
+              value={details.cvv && masked ? MASKED_CVV : details.cvv}
             />
             <Fact label={t('fields.network')} value={t(`networks.${details.network}`)} />
           </View>
@@ -68,7 +68,9 @@ export function ItemFacts({
       <Fact label={t('fields.issuer')} value={item.issuer} />
       {expiry && (
         <View className="gap-1">
-          <Fact label={t('fields.expiresOn')} value={showDay(expiry.expiresOn)} />
+          {item.details.kind !== 'payment' && (
+            <Fact label={t('fields.expiresOn')} value={showDay(expiry.expiresOn)} />
+          )}
           <View className="flex-row flex-wrap items-center gap-2">
             <ExpiryBadge expiry={expiry} always />
             <Txt type="small" tone="soft">

@@ -85,7 +85,8 @@ function ItemDetail({ item }: { readonly item: Item }): ReactNode {
     <Screen
       onBack={go.back}
       actions={<ItemActions item={item} />}
-      footer={item.barcode && showBarcode}>
+      footer={item.barcode && showBarcode}
+      ruled>
       <View className="gap-3">
         <HeroCard item={item} masked={masked} />
         {masked && <RevealButton label={t('item.reveal')} onPress={reveal} />}
@@ -95,7 +96,7 @@ function ItemDetail({ item }: { readonly item: Item }): ReactNode {
       </View>
       <View className="gap-4 px-1">
         <ItemFacts item={item} masked={masked} />
-        {!masked && <StoredPhotos />}
+        {!masked && <StoredPhotos itemId={item.id} />}
       </View>
     </Screen>
   );

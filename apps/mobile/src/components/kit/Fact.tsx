@@ -18,7 +18,9 @@ export function Fact({ label, value, mono }: Props): ReactNode {
       <Txt type="tag" tone="soft">
         {label}
       </Txt>
-      <Txt type={mono ? 'number' : 'lead'}>{value}</Txt>
+      <Txt type={mono ? 'number' : 'lead'} className="text-left">
+        {value}
+      </Txt>
     </View>
   );
 }

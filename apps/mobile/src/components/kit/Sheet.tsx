@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,9 +21,17 @@ function Sheet({ title, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  // Until it has slid in, a tap outside is the second half of a double tap.
+  const [arrived, setArrived] = useState(false);
   return (
     <View role="dialog" aria-label={title} className="flex-1 overflow-hidden">
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-shade" />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        disabled={!arrived}
+        onPress={onClose}
+        className="flex-1 bg-shade"
+      />
       <BottomSheet
         // By default the whole sheet is one control, which hides its rows from screen readers.
         accessible={false}
@@ -34,6 +42,7 @@ function Sheet({ title, onClose, children }: Props): ReactNode {
         enablePanDownToClose
         animationConfigs={SHEET_SLIDE}
         topInset={insets.top + 32}
+        onChange={() => setArrived(true)}
         onClose={onClose}
         style={{
           backgroundColor: palette.sheet,

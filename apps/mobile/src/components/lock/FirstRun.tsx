@@ -51,8 +51,14 @@ export function FirstRun(): ReactNode {
   );
 
   if (started) {
+    // It stands where the button was, so that a double tap on that types no digit.
+    const caution = (
+      <Txt tone="soft" className="py-3 text-center">
+        {t('firstRun.noReset')}
+      </Txt>
+    );
     return (
-      <Step step={2}>
+      <Step step={2} footer={caution}>
         <NewPin title={t('firstRun.choose')} hint={t('firstRun.chooseHint')} onChosen={setUp} />
       </Step>
     );

@@ -16,6 +16,7 @@ export function LockScreen(): ReactNode {
   const { t } = useTranslation();
   const { unlock } = useWallet();
   const biometricsOn = useWalletState((state) => state.biometricsOn);
+  const rootWarning = useWalletState((state) => state.rootWarning);
   const open = useOverlay();
 
   const explain = (): Promise<unknown> =>
@@ -29,7 +30,7 @@ export function LockScreen(): ReactNode {
 
   const heading = (
     <>
-      <BoxArt size={104} />
+      {!rootWarning && <BoxArt size={104} />}
       <PinHeading title={t('lock.title')} />
     </>
   );

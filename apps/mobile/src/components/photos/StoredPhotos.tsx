@@ -15,11 +15,11 @@ async function loadJpegs(vault: Vault, itemId: string): Promise<Partial<Record<S
   return photoFields(await loadPhotos(vault, itemId));
 }
 
-/** The open item's photos. They are read only once this is mounted. */
-export function StoredPhotos(): ReactNode {
+/** An item's photos. They are read only once this is mounted. */
+export function StoredPhotos({ itemId }: { readonly itemId: string }): ReactNode {
   const { t } = useTranslation();
   const view = usePhotoViewer();
-  const loaded = useLoaded(loadJpegs);
+  const loaded = useLoaded(loadJpegs, itemId);
   if (loaded.state === 'error') return <FaultNotice fault={loaded.fault} />;
   if (loaded.state !== 'ready' || Object.keys(loaded.value).length === 0) return null;
   return (

@@ -2,6 +2,7 @@ import { failingAs, settle } from '@tuckbox/core/faults';
 import type { Side } from '@tuckbox/core/items/item';
 import { storedSize } from '@tuckbox/core/photos/crop';
 import type { PhotoSource, Rect } from '@tuckbox/core/ports';
+import { randomId } from '@tuckbox/core/random';
 import { useTranslation } from 'react-i18next';
 
 import { reported } from '../../feedback/notify';
@@ -25,7 +26,7 @@ interface PhotoFlow {
 export function usePhotoFlow(): PhotoFlow {
   const { t } = useTranslation();
   const { device, excused } = useWallet();
-  const { run } = useSession();
+  const { run, store } = useSession();
   const open = useOverlay();
   const ask = useAsk();
 
@@ -62,6 +63,8 @@ export function usePhotoFlow(): PhotoFlow {
   async function takeBothSides(source: PhotoSource): Promise<Taken> {
     const taken = await takeSide(source, 'front');
     if (!taken?.front) return taken;
+    // From here a lock keeps the front as a draft.
+    store.setState({ unsaved: { itemId: randomId(device.crypto), changes: taken } });
     const wantsBack = await ask({
       title: t('photos.backTitle'),
       body: t('photos.backBody'),

@@ -1,6 +1,6 @@
 import { BARCODE_FORMATS } from '@tuckbox/core/barcodes/formats';
 import type { Scan } from '@tuckbox/core/barcodes/scan';
-import type { ItemForm } from '@tuckbox/core/editor/form';
+import type { Changes } from '@tuckbox/core/editor/form';
 import { CARD_ASPECT } from '@tuckbox/core/photos/crop';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,9 +17,9 @@ const FORMATS = { card: BARCODE_FORMATS, id: ['pdf417'] } as const;
 interface Props {
   readonly subject: keyof typeof FORMATS;
   /** Null for a code that is of no use. */
-  readonly read: (scan: Scan) => Partial<ItemForm> | null;
+  readonly read: (scan: Scan) => Changes | null;
   /** Called once. */
-  readonly onRead: (fields: Partial<ItemForm>) => void;
+  readonly onRead: (fields: Changes) => void;
   readonly onManual: () => void;
   readonly onBack: () => void;
 }

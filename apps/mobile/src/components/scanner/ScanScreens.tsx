@@ -1,4 +1,4 @@
-import type { ItemForm } from '@tuckbox/core/editor/form';
+import type { Changes } from '@tuckbox/core/editor/form';
 import { barcodePrefill, licencePrefill } from '@tuckbox/core/editor/prefill';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ function ScanScreen({ subject }: { readonly subject: 'card' | 'id' }): ReactNode
   const { t } = useTranslation();
   const go = useGo();
 
-  function edit(fields: Partial<ItemForm>): void {
+  function edit(fields: Changes): void {
     const name = fields.category ? t(`categories.${fields.category}`) : '';
     go.toNewItem({ ...fields, name }, 'replace');
   }

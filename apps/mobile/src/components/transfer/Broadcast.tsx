@@ -49,11 +49,13 @@ function Words({ code }: { readonly code: readonly string[] }): ReactNode {
       aria-label={t('transfer.code')}
       className="flex-row flex-wrap gap-y-1 px-4 py-3">
       {code.map((word, index) => (
-        <View key={index} role="listitem" className="min-w-[50%] flex-row items-baseline">
+        <View key={index} role="listitem" className="w-1/2 flex-row items-baseline">
           <Txt type="tag" tone="faint" className="min-w-5">
             {index + 1}
           </Txt>
-          <Txt type="number">{word}</Txt>
+          <Txt type="number" maxFontSizeMultiplier={1.3}>
+            {word}
+          </Txt>
         </View>
       ))}
     </Surface>

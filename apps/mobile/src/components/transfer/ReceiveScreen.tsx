@@ -85,8 +85,9 @@ function Receiving({ onImported }: Props): ReactNode {
   const [incoming, setIncoming] = useState<Incoming | null>(null);
 
   if (secondsLeft === 0) return <TimedOut role="receive" />;
-  if (incoming && isComplete(incoming))
+  if (incoming && isComplete(incoming)) {
     return <CodeEntry incoming={incoming} onImported={onImported} />;
+  }
 
   const status = (
     <>

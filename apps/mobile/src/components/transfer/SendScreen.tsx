@@ -62,8 +62,9 @@ function Send(): ReactNode {
   );
   useEffect(() => void prepare().then(setPrepared), []);
 
-  if (!prepared)
+  if (!prepared) {
     return <JobScreen title={t('transfer.preparing')} job={{ ...job, cancel: go.back }} />;
+  }
   if (!prepared.ok) return <BackupAdvice body={showFault(t, prepared.fault)} />;
 
   const outgoing = prepared.value;
