@@ -22,7 +22,7 @@ export function exportBackup(
     // Even an empty vault writes one record, so that no chunk is empty.
     let rows: ItemRow[] = [];
     do {
-      rows = await itemsAfter(sql, rows.at(-1)?.id ?? '', ITEMS_PER_RECORD);
+      rows = await itemsAfter(sql, rows.at(-1)?.place ?? 0, ITEMS_PER_RECORD);
       const items = rows.map((row) => row.item);
       await writeItems(writer, items);
       for (const { id, sides } of rows) {

@@ -56,6 +56,7 @@ export async function changeTimes(sql: Sql, ids: readonly string[]): Promise<Map
 }
 
 export interface ItemRow {
+  readonly place: number;
   readonly id: string;
   /** The item as JSON. */
   readonly item: string;
@@ -63,11 +64,13 @@ export interface ItemRow {
   readonly sides: string | null;
 }
 
-export function itemsAfter(sql: Sql, id: string, limit: number): Promise<ItemRow[]> {
+/** In the file's own order, so that each page is decrypted once. */
+export function itemsAfter(sql: Sql, place: number, limit: number): Promise<ItemRow[]> {
   return sql.query(
-    `SELECT id, item, (SELECT group_concat(side) FROM photos WHERE item_id = id) AS sides
-     FROM items WHERE id > ? ORDER BY id LIMIT ?`,
-    id,
+    `SELECT rowid AS place, id, item,
+       (SELECT group_concat(side) FROM photos WHERE item_id = id) AS sides
+     FROM items WHERE rowid > ? ORDER BY rowid LIMIT ?`,
+    place,
     limit,
   );
 }

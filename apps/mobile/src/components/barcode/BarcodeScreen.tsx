@@ -134,7 +134,8 @@ function Display({ item, barcode }: Props): ReactNode {
       actions={short && controls}
       footer={!short && controls}>
       <Stage className="flex-1" onSize={setStage}>
-        {drawing ? <Bars drawing={drawing} format={barcode.format} /> : <Spinner />}
+        {!encoded && <Spinner />}
+        {drawing && <Bars drawing={drawing} format={barcode.format} />}
       </Stage>
       <View style={{ top: -(drawing?.spareBelow ?? 0) / PixelRatio.get() }}>
         <Numbers item={item} barcode={barcode} lines={4} />

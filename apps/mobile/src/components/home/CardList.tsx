@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { useEncodeAhead } from '../../barcode/useEncodeAhead';
 import { type Filter, useFilteredList } from '../../items/useFilteredList';
 import { useGo } from '../../session/useGo';
 import { ExpiryBadge, ItemRow } from '../item/ItemRow';
@@ -42,6 +43,7 @@ function CardRow({ entry }: { readonly entry: Summary }): ReactNode {
 export function CardList(): ReactNode {
   const { t } = useTranslation();
   const { shown, query, setQuery, filters, filter, setFilter, showAll } = useFilteredList();
+  useEncodeAhead(shown);
   const labelOf = (name: Filter): string =>
     name === 'all' || name === 'favourites' ? t(`home.${name}`) : t(`categories.${name}`);
 
