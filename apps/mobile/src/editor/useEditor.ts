@@ -13,7 +13,7 @@ import type { Item } from '@tuckbox/core/items/item';
 import { loadDraft } from '@tuckbox/core/storage/drafts';
 import { loadItem, loadPhotos } from '@tuckbox/core/storage/items';
 import type { Vault } from '@tuckbox/core/storage/vault';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type Resolver, useForm, type UseFormReturn } from 'react-hook-form';
 
 import { saveEdit, shelveEdit } from '../items/actions';
@@ -84,10 +84,14 @@ export function useEditor(subject: Subject): Editor {
   const guarded = holdsSecrets(baseline) || holdsSecrets(initial);
   const form = useForm<ItemForm>({ defaultValues: initial, resolver: resolverFor(session) });
 
+  // A field that loses the focus as the Editor closes still tidies its text, which is no new edit.
+  const saved = useRef(false);
+
   // The session always holds the latest changes, so that a lock can keep them.
   const { subscribe, getValues } = form;
   useEffect(() => {
     function share(): void {
+      if (saved.current) return;
       const values = getValues();
       const changes = changesIn(values, baseline);
       // A resumed draft counts even when undone by hand, so that leaving clears it.
@@ -104,8 +108,12 @@ export function useEditor(subject: Subject): Editor {
     };
   }, [subscribe, getValues, session, store, itemId, initial, baseline, guarded]);
 
-  const save = (values: ItemForm): Promise<Result> =>
-    saveEdit(session, readItem(values, itemId, stored, device.clock.now()), readPhotos(values));
+  async function save(values: ItemForm): Promise<Result> {
+    const item = readItem(values, itemId, stored, device.clock.now());
+    const result = await saveEdit(session, item, readPhotos(values));
+    saved.current = result.ok;
+    return result;
+  }
 
   return { form, stored, guarded, save };
 }
