@@ -10,14 +10,23 @@ export type Loaded<T> =
   | { readonly state: 'error'; readonly fault: FaultCode; readonly retry: () => void }
   | { readonly state: 'ready'; readonly value: T };
 
-/** Reads something of an item, and again whenever it is saved. By default, the item that was just opened. */
+interface Options {
+  /** By default, the item that was just opened. */
+  readonly ofItem?: string;
+  /** Does not read again when the item is saved. */
+  readonly once?: boolean;
+}
+
+/** Reads something of an item, and again whenever it is saved. */
 export function useLoaded<T>(
   read: (vault: Vault, itemId: string) => Promise<T | null>,
-  ofItem?: string,
+  { ofItem, once }: Options = {},
 ): Loaded<T> {
   const { vault, store, run } = useSession();
   const [itemId] = useState(() => ofItem ?? store.getState().itemId);
-  const version = useSessionState(({ entries }) => entries.find(({ id }) => id === itemId));
+  const version = useSessionState(({ entries }) =>
+    once ? null : entries.find(({ id }) => id === itemId),
+  );
   const [result, setResult] = useState<Result<T | null>>();
   const [attempt, setAttempt] = useState(0);
 

@@ -70,7 +70,7 @@ function Editor({ subject }: { readonly subject: Subject }): ReactNode {
 
 export function EditorScreen(): ReactNode {
   return (
-    <LoadedView loaded={useLoaded(loadSubject)}>
+    <LoadedView loaded={useLoaded(loadSubject, { once: true })}>
       {(subject) => <Editor subject={subject} />}
     </LoadedView>
   );

@@ -19,7 +19,7 @@ async function loadJpegs(vault: Vault, itemId: string): Promise<Partial<Record<S
 export function StoredPhotos({ itemId }: { readonly itemId: string }): ReactNode {
   const { t } = useTranslation();
   const view = usePhotoViewer();
-  const loaded = useLoaded(loadJpegs, itemId);
+  const loaded = useLoaded(loadJpegs, { ofItem: itemId });
   if (loaded.state === 'error') return <FaultNotice fault={loaded.fault} />;
   if (loaded.state !== 'ready' || Object.keys(loaded.value).length === 0) return null;
   return (
