@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import { hideToast } from '../feedback/notify';
+import { useAwake } from '../lock/useAwake';
 import { useWallet, useWalletState } from '../lock/useWallet';
 
 /** Full brightness, no sleep and nothing over the code, for as long as the screen is the one in front. */
@@ -10,14 +11,12 @@ export function useTillLight(): void {
   const { screen } = useWallet().device;
   const focused = useIsFocused();
   const present = useWalletState((state) => state.present);
+  const inFront = focused && present;
+  useAwake(inFront);
   useEffect(() => {
-    if (!focused || !present) return undefined;
+    if (!inFront) return undefined;
     hideToast();
-    const allowSleep = screen.keepAwake();
     void settle(() => screen.brighten());
-    return () => {
-      allowSleep();
-      void settle(() => screen.restoreBrightness());
-    };
-  }, [screen, focused, present]);
+    return () => void settle(() => screen.restoreBrightness());
+  }, [screen, inFront]);
 }

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { useAwake } from './useAwake';
 import { useCountdown } from './useCountdown';
 import { useWallet, useWalletState } from './useWallet';
 
@@ -30,8 +31,7 @@ export function useLockout(): LockoutView {
   useEffect(() => void refresh(), [refresh, look, present]);
 
   // Uptime stands still while the phone sleeps.
-  const waiting = seconds > 0;
-  useEffect(() => (waiting ? device.screen.keepAwake() : undefined), [waiting, device]);
+  useAwake(seconds > 0);
 
   return { seconds, refresh };
 }

@@ -1,4 +1,5 @@
 import { settle } from '@tuckbox/core/faults';
+import pLimit from 'p-limit';
 import { useEffect, useState } from 'react';
 
 import { useWallet } from '../lock/useWallet';
@@ -10,9 +11,9 @@ export function useCameraAccess(): boolean | undefined {
 
   useEffect(() => {
     const { scanner, presence } = device;
-    let looking = Promise.resolve();
+    const inTurn = pLimit(1);
     function look(ask: boolean): void {
-      looking = looking.then(async () => {
+      void inTurn(async () => {
         const answer = await settle(async () => {
           const now = await scanner.permission();
           return ask && now === 'askable' ? excused(() => scanner.requestPermission()) : now;

@@ -1,7 +1,6 @@
 import { captionOf } from '@tuckbox/core/barcodes/caption';
 import { FORMATS } from '@tuckbox/core/barcodes/formats';
 import { guessValue } from '@tuckbox/core/barcodes/guess';
-import { layOut } from '@tuckbox/core/barcodes/layout';
 import type { Refusal } from '@tuckbox/core/barcodes/recipes';
 import { type Barcode, type BarcodeView, type Item } from '@tuckbox/core/items/item';
 import { loadItem } from '@tuckbox/core/storage/items';
@@ -11,6 +10,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, View } from 'react-native';
 
+import { useDrawing } from '../../barcode/useDrawing';
 import { useEncoded } from '../../barcode/useEncoded';
 import { useTillLight } from '../../barcode/useTillLight';
 import { reported } from '../../feedback/notify';
@@ -24,7 +24,7 @@ import { Button } from '../kit/Button';
 import { Message } from '../kit/Message';
 import { Spinner } from '../kit/Progress';
 import { Screen } from '../kit/Screen';
-import { NO_SIZE, Stage } from '../kit/Stage';
+import { Stage } from '../kit/Stage';
 import { Txt } from '../kit/Txt';
 import { GoHome } from '../shell/GoHome';
 import { LoadedView } from '../shell/LoadedView';
@@ -95,16 +95,12 @@ function Display({ item, barcode }: Props): ReactNode {
   const session = useSession();
   const go = useGo();
   const encoded = useEncoded(barcode, false);
-  const [stage, setStage] = useState(NO_SIZE);
   // Held here as well as stored, so that the code turns even when the disk is full.
   const [view, setView] = useState<BarcodeView>({ turn: barcode.turn, size: barcode.size });
   const short = useShortScreen();
   useTillLight();
 
-  const drawing =
-    encoded?.ok && stage.width > 0
-      ? layOut(encoded.pattern, { ...stage, pixelRatio: PixelRatio.get() }, view)
-      : undefined;
+  const { drawing, setStage } = useDrawing(encoded, view);
   if (encoded?.ok === false || drawing === null) {
     const refusal = encoded?.ok === false ? encoded.refusal : 'too-long';
     return <CannotDraw item={item} barcode={barcode} refusal={refusal} />;

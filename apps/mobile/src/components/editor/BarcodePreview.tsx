@@ -1,17 +1,16 @@
 import { isSlowToEncode } from '@tuckbox/core/barcodes/encode';
 import { FORMATS } from '@tuckbox/core/barcodes/formats';
-import { layOut } from '@tuckbox/core/barcodes/layout';
 import type { Code } from '@tuckbox/core/items/item';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio } from 'react-native';
 
+import { useDrawing } from '../../barcode/useDrawing';
 import { useEncoded } from '../../barcode/useEncoded';
 import { Bars } from '../barcode/Bars';
 import { Button } from '../kit/Button';
 import { Notice } from '../kit/Notice';
 import { Spinner } from '../kit/Progress';
-import { NO_SIZE, Stage } from '../kit/Stage';
+import { Stage } from '../kit/Stage';
 import { Surface } from '../kit/Surface';
 
 interface Props {
@@ -23,20 +22,12 @@ function Preview({ code }: Props): ReactNode {
   const { label, twoDimensional = false } = FORMATS[code.format];
   // Bars encode within a keystroke; a 2D code waits for a pause.
   const encoded = useEncoded(code, twoDimensional);
-  const [stage, setStage] = useState(NO_SIZE);
+  const { drawing, setStage } = useDrawing(encoded, { turn: 'upright', size: 'large' });
 
   if (encoded?.ok === false) {
     const reason = t(`barcode.refusals.${encoded.refusal}`, { format: label });
     return <Notice text={t('editor.cannotDraw', { reason })} />;
   }
-  const drawing =
-    encoded && stage.width > 0
-      ? layOut(
-          encoded.pattern,
-          { ...stage, pixelRatio: PixelRatio.get() },
-          { turn: 'upright', size: 'large' },
-        )
-      : undefined;
   if (drawing === null) return <Notice text={t('editor.tooWide')} />;
   return (
     <Surface className="overflow-hidden">
